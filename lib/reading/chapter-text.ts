@@ -1,0 +1,53 @@
+import type { ChapterReference } from './books';
+
+/** The part of one verse that lies in one block. */
+export interface VerseSpan {
+  verse: number;
+  text: string;
+  /** True for the first span of `verse`, which shows the verse number. */
+  isVerseStart: boolean;
+}
+
+/** A section heading, or a stanza label of Psalm 119. */
+export interface HeadingBlock {
+  type: 'heading';
+  text: string;
+}
+
+/** An unnumbered superscription or subscription: "A Psalm of David." */
+export interface TitleBlock {
+  type: 'title';
+  text: string;
+}
+
+/** Prose. The spans carry no outer whitespace, so the renderer joins them with a space. */
+export interface ParagraphBlock {
+  type: 'paragraph';
+  spans: VerseSpan[];
+}
+
+export interface PoetryLineBlock extends VerseSpan {
+  type: 'poetryLine';
+  /** 0 for an outermost line. */
+  indent: number;
+  /** True when the line does not continue the stanza of the preceding block. */
+  isStanzaStart: boolean;
+}
+
+export type ChapterBlock = HeadingBlock | TitleBlock | ParagraphBlock | PoetryLineBlock;
+
+/** A chapter ready to render. It is plain JSON, so it can be cached as is. */
+export interface ChapterText extends ChapterReference {
+  translationId: string;
+  blocks: ChapterBlock[];
+}
+
+export function listBlockSpans(block: ChapterBlock): VerseSpan[] {
+  if (block.type === 'paragraph') return block.spans;
+  return block.type === 'poetryLine' ? [block] : [];
+}
+
+/** The index of the block in which `verse` starts, or -1. */
+export function findVerseBlockIndex(blocks: readonly ChapterBlock[], verse: number): number {
+  return blocks.findIndex((block) => listBlockSpans(block).some((span) => span.verse === verse));
+}
