@@ -1,0 +1,26 @@
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getMonth,
+  type IsoDate,
+  type IsoMonth,
+} from '@/lib/dates/calendar';
+
+export function addWeeks(weekStart: IsoDate, weekCount: number): IsoDate {
+  return addDays(weekStart, weekCount * DAYS_PER_WEEK);
+}
+
+export function getWeekEnd(weekStart: IsoDate): IsoDate {
+  return addDays(weekStart, DAYS_PER_WEEK - 1);
+}
+
+export function countWeeksBetween(startWeek: IsoDate, endWeek: IsoDate): number {
+  return Math.round(countDaysBetween(startWeek, endWeek) / DAYS_PER_WEEK);
+}
+
+/** Today's month if the week contains today, else the month of the week's fourth day. */
+export function getMonthOfWeek(weekStart: IsoDate, today: IsoDate): IsoMonth {
+  const containsToday = weekStart <= today && today <= getWeekEnd(weekStart);
+  return getMonth(containsToday ? today : addDays(weekStart, 3));
+}

@@ -1,0 +1,35 @@
+import type { SqlConnection, SqlValue } from './sql-connection';
+
+/** A record as SQLite returns it: booleans are 0 or 1. */
+export type Row<Value> = {
+  [Key in keyof Value]: boolean extends Value[Key]
+    ? Exclude<Value[Key], boolean> | number
+    : Value[Key];
+};
+
+type Columns<Value> = { [Key in keyof Value]: SqlValue | boolean };
+
+/** Column names come from the typed records of this code base; values are always bound. */
+function splitColumns<Value extends Columns<Value>>(record: Value) {
+  const entries = Object.entries<SqlValue | boolean>(record);
+  return {
+    names: entries.map(([name]) => name),
+    values: entries.map(([, value]) => (typeof value === 'boolean' ? Number(value) : value)),
+  };
+}
+
+/** Inserts `record`; if `keyColumns` match an existing row, updates the columns that it has. */
+export async function upsertRow<Value extends Columns<Value>>(
+  sql: SqlConnection,
+  table: string,
+  keyColumns: readonly (keyof Value & string)[],
+  record: Value
+): Promise<void> {
+  const { names, values } = splitColumns(record);
+  await sql.runStatement(
+    `INSERT INTO ${table} (${names.join(', ')}) VALUES (${names.map(() => '?').join(', ')})
+     ON CONFLICT (${keyColumns.join(', ')})
+     DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`,
+    values
+  );
+}

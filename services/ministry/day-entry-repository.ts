@@ -1,0 +1,47 @@
+import type { IsoDate, IsoMonth } from '@/lib/dates/calendar';
+import {
+  areDayValuesEqual,
+  type DayEntry,
+  type DayValues,
+  EMPTY_DAY,
+} from '@/lib/ministry/day-entry';
+import type { MonthTotals } from '@/lib/ministry/month-summary';
+import { upsertRow } from '@/services/database/rows';
+import type { SqlConnection } from '@/services/database/sql-connection';
+
+/** A day without an entry has `EMPTY_DAY`'s values. */
+export async function getDayValues(sql: SqlConnection, date: IsoDate): Promise<DayValues> {
+  const [values] = await sql.getRows<DayValues>(
+    'SELECT minutes, creditMinutes, placements, studies, note FROM dayEntries WHERE date = ?',
+    [date]
+  );
+  return values ?? EMPTY_DAY;
+}
+
+export function listDayEntries(sql: SqlConnection, firstDate: IsoDate, lastDate: IsoDate) {
+  return sql.getRows<DayEntry>(
+    'SELECT * FROM dayEntries WHERE date BETWEEN ? AND ? ORDER BY date',
+    [firstDate, lastDate]
+  );
+}
+
+/** Storing an empty day deletes its entry. */
+export async function storeDayEntry(sql: SqlConnection, entry: DayEntry): Promise<void> {
+  if (areDayValuesEqual(entry, EMPTY_DAY)) {
+    await sql.runStatement('DELETE FROM dayEntries WHERE date = ?', [entry.date]);
+  } else {
+    await upsertRow(sql, 'dayEntries', ['date'], entry);
+  }
+}
+
+/** Months without entries are left out. */
+export function listMonthTotals(sql: SqlConnection, firstMonth: IsoMonth, lastMonth: IsoMonth) {
+  return sql.getRows<MonthTotals & { month: IsoMonth }>(
+    `SELECT substr(date, 1, 7) AS month,
+       sum(minutes) AS loggedMinutes, sum(creditMinutes) AS creditMinutes,
+       sum(placements) AS placements, sum(studies) AS studies,
+       sum(studies > 0) AS studyDayCount, max(studies) AS maxDailyStudies
+     FROM dayEntries WHERE date BETWEEN ? || '-01' AND ? || '-31' GROUP BY month`,
+    [firstMonth, lastMonth]
+  );
+}
