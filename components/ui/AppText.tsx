@@ -1,0 +1,37 @@
+import { Text, type TextProps } from 'react-native';
+import { useTheme } from '@/theme/theme-context';
+import { type ColorName, type TextVariant, typography } from '@/theme/tokens';
+
+export interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** Large text needs less enlarging than body text to be read, and has less room to grow. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  figureHuge: 1.15,
+  figureLarge: 1.3,
+  figure: 1.4,
+  pageTitle: 1.4,
+  question: 1.5,
+  sectionTitle: 1.5,
+};
+const DEFAULT_MAX_FONT_SCALE = 2;
+
+export function AppText({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...textProps
+}: AppTextProps) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      {...textProps}
+    />
+  );
+}
