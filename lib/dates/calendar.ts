@@ -66,3 +66,11 @@ export function addMonths(month: IsoMonth, monthCount: number): IsoMonth {
 export function countDaysInMonth(month: IsoMonth): number {
   return parseCalendarDate(month).daysInMonth();
 }
+
+export function getLastDate(month: IsoMonth): IsoDate {
+  return `${month}-${countDaysInMonth(month)}`;
+}
+
+export function isSameYear(first: IsoDate | IsoMonth, second: IsoDate | IsoMonth): boolean {
+  return first.slice(0, 4) === second.slice(0, 4);
+}

@@ -3,6 +3,7 @@ export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = MINUTES_PER_HOUR * MS_PER_MINUTE;
+export const MINUTE_RANGE = { minimum: 0, maximum: 59 };
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -13,6 +14,10 @@ export function splitDuration(totalMinutes: number): { hours: number; minutes: n
     hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),
     minutes: totalMinutes % MINUTES_PER_HOUR,
   };
+}
+
+export function joinDuration(hours: number, minutes: number): number {
+  return hours * MINUTES_PER_HOUR + minutes;
 }
 
 /** `h:mm`, zero included: for values that are being edited or summed. */

@@ -21,6 +21,7 @@ export interface MonthTotals {
   creditMinutes: number;
   placements: number;
   studies: number;
+  activeDayCount: number;
   studyDayCount: number;
   maxDailyStudies: number;
 }
@@ -30,6 +31,7 @@ export const EMPTY_TOTALS: MonthTotals = {
   creditMinutes: 0,
   placements: 0,
   studies: 0,
+  activeDayCount: 0,
   studyDayCount: 0,
   maxDailyStudies: 0,
 };

@@ -8,8 +8,11 @@ export const LOCALE_NAMES: Record<Locale, string> = {
   fr: 'Français',
 };
 
-/** The first supported language among the device's preferred ones, or English. */
-export function matchLocale(languageCodes: readonly string[]): Locale {
+/** The user's choice, else the first supported language that the device prefers, else English. */
+export function resolveLocale(
+  chosenLocale: Locale | null,
+  languageCodes: readonly string[]
+): Locale {
   const isLocale = (code: string): code is Locale => LOCALES.some((locale) => locale === code);
-  return languageCodes.find(isLocale) ?? 'en';
+  return chosenLocale ?? languageCodes.find(isLocale) ?? 'en';
 }

@@ -40,10 +40,3 @@ export function getLongRunInstant(session: TimerSession): Date | null {
   if (session.lastResumedAt === null) return null;
   return new Date(Date.parse(session.lastResumedAt) + LONG_RUN_MS - session.accumulatedMs);
 }
-
-export type TimerWarning = 'zero' | 'capped';
-
-export function getTimerWarning(roundedMinutes: number, addedMinutes: number): TimerWarning | null {
-  if (roundedMinutes === 0) return 'zero';
-  return addedMinutes < roundedMinutes ? 'capped' : null;
-}

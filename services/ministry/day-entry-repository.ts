@@ -40,6 +40,7 @@ export function listMonthTotals(sql: SqlConnection, firstMonth: IsoMonth, lastMo
     `SELECT substr(date, 1, 7) AS month,
        sum(minutes) AS loggedMinutes, sum(creditMinutes) AS creditMinutes,
        sum(placements) AS placements, sum(studies) AS studies,
+       sum(minutes + placements + studies > 0) AS activeDayCount,
        sum(studies > 0) AS studyDayCount, max(studies) AS maxDailyStudies
      FROM dayEntries WHERE date BETWEEN ? || '-01' AND ? || '-31' GROUP BY month`,
     [firstMonth, lastMonth]

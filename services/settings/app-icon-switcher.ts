@@ -1,0 +1,3 @@
+export interface AppIconSwitcher {
+  setIcon(iconId: string): Promise<void>;
+}
