@@ -1,0 +1,76 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AboutScreen } from '@/app/screens/AboutScreen';
+import { CalendarScreen } from '@/app/screens/CalendarScreen';
+import { DayEntryScreen } from '@/app/screens/DayEntryScreen';
+import { EarlierTotalsScreen } from '@/app/screens/EarlierTotalsScreen';
+import { MonthlyReportScreen } from '@/app/screens/MonthlyReportScreen';
+import { OnboardingScreen } from '@/app/screens/OnboardingScreen';
+import { RoleHistoryScreen } from '@/app/screens/RoleHistoryScreen';
+import { ServiceYearScreen } from '@/app/screens/ServiceYearScreen';
+import { SettingsScreen } from '@/app/screens/SettingsScreen';
+import { TimerScreen } from '@/app/screens/TimerScreen';
+import { TimerReviewSheet } from '@/components/timer/TimerReviewSheet';
+import { SheetHost } from '@/components/ui/SheetHost';
+import { useSettings } from '@/contexts/app-contexts';
+import { useNotificationSync } from '@/hooks/notifications/use-notification-sync';
+import { useWidgetSync } from '@/hooks/widgets/use-widget-sync';
+import { useTheme } from '@/theme/theme-context';
+import { durations } from '@/theme/tokens';
+import type { StackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootNavigator() {
+  const { onboardingCompleted } = useSettings();
+  const { colors, scheme } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  useNotificationSync();
+  useWidgetSync();
+
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  // These are cards, not native modals: on iOS a native modal would cover toasts and sheets.
+  const slideUpOptions = {
+    animation: isMotionReduced ? 'fade' : 'slide_from_bottom',
+    animationDuration: durations.normal,
+  } as const;
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <SheetHost>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
+        >
+          {onboardingCompleted ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              <Stack.Screen
+                name="DayEntry"
+                component={DayEntryScreen}
+                getId={({ params }) => params.date}
+                options={slideUpOptions}
+              />
+              <Stack.Screen name="Timer" component={TimerScreen} options={slideUpOptions} />
+              <Stack.Screen name="Calendar" component={CalendarScreen} />
+              <Stack.Screen name="ServiceYear" component={ServiceYearScreen} />
+              <Stack.Screen name="EarlierTotals" component={EarlierTotalsScreen} />
+              <Stack.Screen name="MonthlyReport" component={MonthlyReportScreen} />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="RoleHistory" component={RoleHistoryScreen} />
+              <Stack.Screen name="About" component={AboutScreen} />
+            </>
+          ) : (
+            <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          )}
+        </Stack.Navigator>
+        <TimerReviewSheet />
+      </SheetHost>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { HomeScreen } from '@/app/screens/HomeScreen';
+import { ReadingScreen } from '@/app/screens/ReadingScreen';
+import type { TabParams } from './routes';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Ministry" component={HomeScreen} />
+      <Tabs.Screen name="Bible" component={ReadingScreen} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { PressableOpacity } from '@/components/ui/PressableOpacity';
+import { useLocalization, useToday } from '@/contexts/app-contexts';
+import { getDayOfMonth, type IsoDate } from '@/lib/dates/calendar';
+import { formatDuration } from '@/lib/dates/duration';
+import type { DayEntry } from '@/lib/ministry/day-entry';
+import { layout } from '@/theme/layout';
+import { createStylesHook } from '@/theme/theme-context';
+import { radii, sizes } from '@/theme/tokens';
+
+/** Seven cells share the screen's width, which limits how far their text can grow. */
+export const DAY_CELL_MAX_FONT_SCALE = 1.2;
+
+interface DayCellProps {
+  date: IsoDate;
+  entry: DayEntry | undefined;
+  /** `week` adds the weekday, a frame and "0h"; `month` is the calendar's plainer cell. */
+  variant: 'week' | 'month';
+}
+
+export function DayCell({ date, entry, variant }: DayCellProps) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDateTitle } = useLocalization();
+  const isToday = date === useToday();
+  const isInWeek = variant === 'week';
+  const duration = formatDuration(entry?.minutes ?? 0);
+  const dateLabel = formatDateTitle(date, 'weekdayDayMonth');
+  const label = isToday ? `${t('common.today')}, ${dateLabel}` : dateLabel;
+  const textProps = { maxFontSizeMultiplier: DAY_CELL_MAX_FONT_SCALE };
+  const durationColor = entry ? 'accentText' : 'textSecondary';
+
+  return (
+    <PressableOpacity
+      aria-label={t('common.labelledValue', { label, value: duration })}
+      onPress={() => navigation.navigate('DayEntry', { date })}
+      style={styles.target}
+    >
+      <View
+        style={[
+          layout.centered,
+          styles.cell,
+          isInWeek && styles.framed,
+          entry && styles.logged,
+          isToday && styles.today,
+        ]}
+      >
+        {isInWeek && (
+          <AppText variant="caption" color={isToday ? 'onAccent' : 'textSecondary'} {...textProps}>
+            {formatDateTitle(date, 'shortWeekday')}
+          </AppText>
+        )}
+        <AppText
+          variant={isInWeek ? 'figureSmall' : 'smallStrong'}
+          color={isToday ? 'onAccent' : 'textPrimary'}
+          {...textProps}
+        >
+          {getDayOfMonth(date)}
+        </AppText>
+        <AppText
+          variant={entry ? 'captionStrong' : 'caption'}
+          color={isToday ? 'onAccent' : durationColor}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.duration}
+          {...textProps}
+        >
+          {isInWeek || entry ? duration : ' '}
+        </AppText>
+      </View>
+    </PressableOpacity>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  // The gap between cells is part of the touch target.
+  target: { flex: 1, padding: 2 },
+  cell: { flexGrow: 1, minHeight: sizes.touchTarget, borderRadius: radii.control },
+  framed: { borderWidth: 1, borderColor: colors.control, backgroundColor: colors.surface },
+  logged: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
+  today: { borderColor: colors.accent, backgroundColor: colors.accent },
+  duration: { letterSpacing: -0.2 },
+}));

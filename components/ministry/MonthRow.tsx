@@ -1,0 +1,69 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { PressableOpacity } from '@/components/ui/PressableOpacity';
+import { useLocalization } from '@/contexts/app-contexts';
+import type { IsoMonth } from '@/lib/dates/calendar';
+import { formatDuration } from '@/lib/dates/duration';
+import type { MonthSummary } from '@/lib/ministry/month-summary';
+import { formatCounts, formatProgress } from '@/lib/ministry/progress-text';
+import { layout } from '@/theme/layout';
+import { sizes, spacing } from '@/theme/tokens';
+
+interface MonthRowProps {
+  summary: MonthSummary;
+  onPress(month: IsoMonth): void;
+}
+
+export function MonthRow({ summary, onPress }: MonthRowProps) {
+  const { t } = useTranslation();
+  const { formatDateTitle } = useLocalization();
+  const { progress, hasRoleOverride } = summary;
+  const monthName = formatDateTitle(summary.month, 'month');
+  const roleName = t(`roles.name.${summary.role}`);
+  const counts = formatCounts(summary, t);
+  const labelParts = [monthName, roleName, formatProgress(progress, t), counts];
+  if (progress.isReached) labelParts.push(t('ministry.goal.reached'));
+
+  return (
+    <PressableOpacity
+      aria-label={labelParts.join(', ')}
+      onPress={() => onPress(summary.month)}
+      style={[layout.row, { paddingVertical: 10 }]}
+    >
+      <View style={layout.fill}>
+        <View style={layout.spreadRow}>
+          <View style={[layout.row, { gap: 6 }]}>
+            <AppText variant="bodyMedium">{monthName}</AppText>
+            {progress.isReached && (
+              <Icon icon={CircleCheck} color="success" size={sizes.smallIcon} />
+            )}
+          </View>
+          <AppText variant="figureSmall">
+            {formatDuration(progress.countedMinutes)}
+            {progress.hasGoal && (
+              <AppText variant="small" color="textSecondary">
+                {` / ${t('common.shortHours', { hours: progress.goalHours })}`}
+              </AppText>
+            )}
+          </AppText>
+        </View>
+        <View style={[layout.spreadRow, { columnGap: spacing.md }]}>
+          <AppText
+            variant={hasRoleOverride ? 'captionStrong' : 'caption'}
+            color={hasRoleOverride ? 'accentText' : 'textSecondary'}
+          >
+            {roleName}
+          </AppText>
+          <AppText variant="caption" color="textSecondary" style={layout.shrink}>
+            {counts}
+          </AppText>
+        </View>
+      </View>
+      <Icon icon={ChevronRight} color="textSecondary" size={18} />
+    </PressableOpacity>
+  );
+}

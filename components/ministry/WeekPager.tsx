@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/contexts/app-contexts';
+import { useScaledSize } from '@/hooks/use-scaled-size';
+import type { IsoDate } from '@/lib/dates/calendar';
+import type { DayEntry } from '@/lib/ministry/day-entry';
+import { addWeeks, listWeekDates } from '@/lib/ministry/week';
+import { spacing } from '@/theme/tokens';
+import { DAY_CELL_MAX_FONT_SCALE, DayCell } from './DayCell';
+
+/** The pager holds this many weeks on each side and is centred again when it reaches an end. */
+const PAGES_PER_SIDE = 12;
+
+interface WeekPagerProps {
+  currentWeek: IsoDate;
+  weekOffset: number;
+  entries: readonly DayEntry[];
+  onOffsetChange(weekOffset: number): void;
+}
+
+export function WeekPager({ currentWeek, weekOffset, entries, onOffsetChange }: WeekPagerProps) {
+  const { Pager } = useServices();
+  const height = useScaledSize(78, DAY_CELL_MAX_FONT_SCALE);
+  const [centerOffset, setCenterOffset] = useState(weekOffset);
+  if (Math.abs(weekOffset - centerOffset) >= PAGES_PER_SIDE) setCenterOffset(weekOffset);
+
+  const firstOffset = centerOffset - PAGES_PER_SIDE;
+  const offsets = Array.from({ length: 2 * PAGES_PER_SIDE + 1 }, (_, index) => firstOffset + index);
+  const renderDays = (offset: number) =>
+    listWeekDates(addWeeks(currentWeek, offset)).map((date) => (
+      <DayCell
+        key={date}
+        date={date}
+        entry={entries.find((entry) => entry.date === date)}
+        variant="week"
+      />
+    ));
+
+  return (
+    <View style={[styles.frame, { height }]}>
+      <Pager
+        key={centerOffset}
+        pageIndex={weekOffset - firstOffset}
+        onPageChange={(pageIndex) => onOffsetChange(firstOffset + pageIndex)}
+      >
+        {offsets.map((offset) => (
+          <View
+            key={offset}
+            collapsable={false}
+            aria-hidden={offset !== weekOffset}
+            style={styles.page}
+          >
+            {Math.abs(offset - weekOffset) <= 1 && renderDays(offset)}
+          </View>
+        ))}
+      </Pager>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { marginHorizontal: -spacing.lg },
+  page: { width: '100%', height: '100%', flexDirection: 'row', paddingHorizontal: spacing.lg - 2 },
+});

@@ -1,0 +1,3 @@
+export function AppIconSection() {
+  return null;
+}
