@@ -1,0 +1,3 @@
+import type { TimerWidgets } from '@/services/widgets/timer-widgets';
+
+export const previewTimerWidgets: TimerWidgets = { syncWidgets: async () => undefined };
