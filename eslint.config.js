@@ -53,6 +53,16 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
+  {
+    // React Navigation types its routes through an interface that only extends another.
+    files: ['app/navigation/routes.ts'],
+    rules: {
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+    },
+  },
   restrictImports(['index.ts'], []),
   ...Object.entries(FORBIDDEN_IMPORTS).map(([directory, forbiddenDirectories]) =>
     restrictImports([`${directory}/**/*.{ts,tsx}`], forbiddenDirectories)
@@ -79,6 +89,7 @@ module.exports = defineConfig([
               '.*Label',
             ],
           },
+          callees: { exclude: ['t', 'format.*', 'navigation\\.navigate'] },
           words: { exclude: ['[^A-Za-z]+'] },
         },
       ],

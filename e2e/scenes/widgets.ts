@@ -1,0 +1,3 @@
+import type { Scene } from '@/e2e/support/scene';
+
+export const WIDGETS_SCENES: Scene[] = [];

@@ -1,0 +1,23 @@
+import { expect, type Page } from '@playwright/test';
+import type { Locale } from '@/lib/settings/locale';
+import { openPreview, type Preview, type PreviewOptions } from './preview';
+
+const TRANSITION_MS = 500;
+
+/** One state of one screen. Each scene is photographed and checked for accessibility. */
+export interface Scene extends PreviewOptions {
+  name: string;
+  /** Leads from the first screen to the state. */
+  prepare?(preview: Preview): Promise<unknown>;
+}
+
+export function waitForTransitions(page: Page): Promise<void> {
+  return page.waitForTimeout(TRANSITION_MS);
+}
+
+export async function openScene(page: Page, scene: Scene, locale: Locale): Promise<void> {
+  const preview = await openPreview(page, scene, locale);
+  await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 });
+  await scene.prepare?.(preview);
+  await waitForTransitions(page);
+}

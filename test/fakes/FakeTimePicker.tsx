@@ -1,0 +1,3 @@
+export function FakeTimePicker() {
+  return null;
+}

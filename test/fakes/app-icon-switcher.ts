@@ -1,0 +1,5 @@
+import type { AppIconSwitcher } from '@/services/settings/app-icon-switcher';
+
+export function createFakeAppIconSwitcher(): AppIconSwitcher {
+  return { setIcon: async () => undefined };
+}

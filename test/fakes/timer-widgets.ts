@@ -1,0 +1,5 @@
+import type { TimerWidgets } from '@/services/widgets/timer-widgets';
+
+export function createFakeTimerWidgets(): TimerWidgets {
+  return { syncWidgets: async () => undefined };
+}
