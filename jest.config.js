@@ -6,6 +6,8 @@ const sharedOptions = {
   roots: ['<rootDir>/test'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/$1',
+    // The source, as Metro bundles it: the CommonJS build's worklets capture whole modules.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
     '^lucide-react-native/icons/(.*)$':
       '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },

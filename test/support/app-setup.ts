@@ -10,6 +10,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default
 );
+// The sheet's own scroll view needs a native node handle, which the test renderer lacks.
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...jest.requireActual('@gorhom/bottom-sheet'),
+  BottomSheetScrollView: jest.requireActual('react-native').ScrollView,
+}));
 
 // @gorhom/bottom-sheet passes dependency arrays, about which Reanimated warns on every mount.
 configureReanimatedLogger({ level: ReanimatedLogLevel.error });
