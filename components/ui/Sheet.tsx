@@ -70,6 +70,7 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
     return () => {
       // Dismissing a sheet that the user has swiped away keeps it from being presented again.
       if (isPresentedRef.current) modal?.dismiss();
+      isPresentedRef.current = false;
       setOpenSheetCount((count) => count - 1);
     };
   }, [isOpen, setOpenSheetCount]);
@@ -87,6 +88,8 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
       backgroundComponent={Background}
       handleComponent={Handle}
       onDismiss={() => {
+        // The library also reports the dismissals that `isOpen` or an unmount caused.
+        if (!isPresentedRef.current) return;
         isPresentedRef.current = false;
         onClose();
       }}
