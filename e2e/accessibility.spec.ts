@@ -1,7 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, test } from '@playwright/test';
+import { sizes } from '@/theme/tokens';
 import { SCENES } from './scenes';
 import { openScene } from './support/scene';
+
+const CONTROL_SELECTOR =
+  '[role=button], [role=radio], [role=switch], [role=checkbox], [role=tab], [role=link], input';
 
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
@@ -10,9 +14,21 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
+function listSmallTargets(page: Page): Promise<string[]> {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls: HTMLElement[], minSize) =>
+      controls
+        .filter((control) => control.offsetWidth > 0)
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
+        .map((control) => control.ariaLabel ?? control.innerText),
+    sizes.touchTarget
+  );
+}
+
 for (const scene of SCENES) {
-  test(`${scene.name} has no serious accessibility violation in either theme`, async ({ page }) => {
+  test(`${scene.name} is accessible in both themes`, async ({ page }) => {
     await openScene(page, scene, 'en');
+    expect(await listSmallTargets(page)).toEqual([]);
     expect(await listSeriousViolations(page)).toEqual([]);
     await page.emulateMedia({ colorScheme: 'dark' });
     expect(await listSeriousViolations(page)).toEqual([]);

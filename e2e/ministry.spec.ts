@@ -23,12 +23,12 @@ test('a new user finds time logged by hand and by timer after a reload', async (
   await expect(page.getByText('0:45 added to 14 January')).toBeVisible();
 
   await page.reload();
-  await expect(getControl('Today, Thursday, 14 January: 2:45')).toBeVisible();
+  await expect(getControl('Thu 14: 2:45')).toBeVisible();
 });
 
 test('a swipe moves the week strip by one week', async ({ page }) => {
   const { getControl } = await openPreview(page, { sample: 'empty' });
-  await getControl('Tuesday, 12 January: 0h').dragTo(getControl('Saturday, 16 January: 0h'));
+  await getControl('Tue 12: 0h').dragTo(getControl('Sat 16: 0h'));
   await expect(page.getByText('4 – 10 January')).toBeVisible();
 });
 

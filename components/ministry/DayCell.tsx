@@ -30,13 +30,16 @@ export function DayCell({ date, entry, variant }: DayCellProps) {
   const isInWeek = variant === 'week';
   const duration = formatDuration(entry?.minutes ?? 0);
   const dateLabel = formatDateTitle(date, 'weekdayDayMonth');
-  const label = isToday ? `${t('common.today')}, ${dateLabel}` : dateLabel;
+  const weekday = formatDateTitle(date, 'shortWeekday');
+  // The name repeats the visible text, for voice control; the hint has the full date.
+  const label = isInWeek ? `${weekday} ${getDayOfMonth(date)}` : getDayOfMonth(date);
   const textProps = { maxFontSizeMultiplier: DAY_CELL_MAX_FONT_SCALE };
   const durationColor = entry ? 'accentText' : 'textSecondary';
 
   return (
     <PressableOpacity
       aria-label={t('common.labelledValue', { label, value: duration })}
+      accessibilityHint={isToday ? `${t('common.today')}, ${dateLabel}` : dateLabel}
       onPress={() => navigation.navigate('DayEntry', { date })}
       style={styles.target}
     >
@@ -51,7 +54,7 @@ export function DayCell({ date, entry, variant }: DayCellProps) {
       >
         {isInWeek && (
           <AppText variant="caption" color={isToday ? 'onAccent' : 'textSecondary'} {...textProps}>
-            {formatDateTitle(date, 'shortWeekday')}
+            {weekday}
           </AppText>
         )}
         <AppText

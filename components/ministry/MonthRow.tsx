@@ -9,7 +9,7 @@ import { useLocalization } from '@/contexts/app-contexts';
 import type { IsoMonth } from '@/lib/dates/calendar';
 import { formatDuration } from '@/lib/dates/duration';
 import type { MonthSummary } from '@/lib/ministry/month-summary';
-import { formatCounts, formatProgress } from '@/lib/ministry/progress-text';
+import { formatCounts } from '@/lib/ministry/progress-text';
 import { layout } from '@/theme/layout';
 import { sizes, spacing } from '@/theme/tokens';
 
@@ -22,22 +22,17 @@ export function MonthRow({ summary, onPress }: MonthRowProps) {
   const { t } = useTranslation();
   const { formatDateTitle } = useLocalization();
   const { progress, hasRoleOverride } = summary;
-  const monthName = formatDateTitle(summary.month, 'month');
-  const roleName = t(`roles.name.${summary.role}`);
-  const counts = formatCounts(summary, t);
-  const labelParts = [monthName, roleName, formatProgress(progress, t), counts];
-  if (progress.isReached) labelParts.push(t('ministry.goal.reached'));
 
   return (
     <PressableOpacity
-      aria-label={labelParts.join(', ')}
+      accessibilityHint={progress.isReached ? t('ministry.goal.reached') : undefined}
       onPress={() => onPress(summary.month)}
       style={[layout.row, { paddingVertical: 10 }]}
     >
       <View style={layout.fill}>
         <View style={layout.spreadRow}>
           <View style={[layout.row, { gap: 6 }]}>
-            <AppText variant="bodyMedium">{monthName}</AppText>
+            <AppText variant="bodyMedium">{formatDateTitle(summary.month, 'month')}</AppText>
             {progress.isReached && (
               <Icon icon={CircleCheck} color="success" size={sizes.smallIcon} />
             )}
@@ -56,10 +51,10 @@ export function MonthRow({ summary, onPress }: MonthRowProps) {
             variant={hasRoleOverride ? 'captionStrong' : 'caption'}
             color={hasRoleOverride ? 'accentText' : 'textSecondary'}
           >
-            {roleName}
+            {t(`roles.name.${summary.role}`)}
           </AppText>
           <AppText variant="caption" color="textSecondary" style={layout.shrink}>
-            {counts}
+            {formatCounts(summary, t)}
           </AppText>
         </View>
       </View>

@@ -35,13 +35,13 @@ async function typeDuration(hours: string, minutes: string) {
 
 test('acceptance 2: a saved day shows in its cell, the month total and the remaining hours', async () => {
   await launchApp(await createOnboardedDevice({ role: 'regular' }));
-  await tapControl('Today, Thursday, 14 January: 0h');
+  await tapControl('Thu 14: 0h');
   await typeDuration('2', '30');
   for (let count = 0; count < 3; count += 1) await tapControl('Increase: Placements');
   await tapControl('Increase: Bible studies');
   await tapControl('Save');
 
-  expect(await findControl('Today, Thursday, 14 January: 2:30')).toBeOnTheScreen();
+  expect(await findControl('Thu 14: 2:30')).toBeOnTheScreen();
   expect(screen.getByText('47:30')).toBeOnTheScreen();
   expect(screen.getByText('2:30 of 600 h')).toBeOnTheScreen();
   expect(screen.getByLabelText('Placements: 3')).toBeOnTheScreen();
@@ -100,7 +100,7 @@ test('drops unsaved changes when the user confirms leaving', async () => {
   await tapControl('+1 h');
   await tapControl('Close');
   await tapControl('Discard changes');
-  expect(await findControl('Today, Thursday, 14 January: 0h')).toBeOnTheScreen();
+  expect(await findControl('Thu 14: 0h')).toBeOnTheScreen();
 });
 
 test('clears a day only after confirmation', async () => {
@@ -108,7 +108,7 @@ test('clears a day only after confirmation', async () => {
   await tapControl('Clear day');
   expect(await readDayMinutes(device, TODAY)).toBe(90);
   await tapControl('Clear');
-  expect(await findControl('Today, Thursday, 14 January: 0h')).toBeOnTheScreen();
+  expect(await findControl('Thu 14: 0h')).toBeOnTheScreen();
 });
 
 test('keeps the input and says so when the write fails', async () => {

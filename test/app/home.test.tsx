@@ -64,7 +64,7 @@ describe('today', () => {
     await launchApp(device);
     device.clock.setTime('2027-01-19T08:00');
     await bringToForeground(device);
-    expect(queryControl('Today, Tuesday, 19 January: 0h')).toBeOnTheScreen();
+    expect(screen.getByHintText('Today, Tuesday, 19 January')).toBeOnTheScreen();
   });
 });
 

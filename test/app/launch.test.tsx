@@ -22,7 +22,7 @@ async function finishOnboarding(name: string, role: RegExp) {
 test('acceptance 1: a fresh install shows 0h for each day and no goal for a publisher', async () => {
   await launchApp(await createFakeDevice());
   await finishOnboarding('', /^Publisher/);
-  expect(screen.getAllByRole('button', { name: /January: 0h$/ })).toHaveLength(7);
+  expect(screen.getAllByRole('button', { name: /^\w+ \d+: 0h$/ })).toHaveLength(7);
   expect(screen.getByText('no goal').parent).toHaveTextContent('0hno goal');
 });
 
@@ -57,7 +57,7 @@ test('opens with the data intact on Retry after the database failed to open', as
   await launchApp(device, { openDatabase });
   expect(screen.getByText('Your records could not be opened')).toBeOnTheScreen();
   await tapControl('Retry');
-  expect(await findControl('Today, Thursday, 14 January: 1:30')).toBeOnTheScreen();
+  expect(await findControl('Thu 14: 1:30')).toBeOnTheScreen();
 });
 
 test('hides the splash screen when the database fails to open', async () => {

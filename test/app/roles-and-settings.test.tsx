@@ -24,8 +24,8 @@ describe('service year', () => {
     await tapControl(/^March/);
     await tapControl('Auxiliary Pioneer');
     await tapControl('Save');
-    expect(await findControl(/^March, Auxiliary Pioneer, 0h of 30 h/)).toBeOnTheScreen();
-    expect(screen.getAllByRole('button', { name: /Regular Pioneer, 0h of 50 h/ })).toHaveLength(11);
+    expect(await findControl(/^March 0h \/ 30 h Auxiliary Pioneer/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: /0h \/ 50 h Regular Pioneer/ })).toHaveLength(11);
     expect(screen.getAllByText('0h of 580 h')).toHaveLength(2);
   });
 
@@ -36,7 +36,7 @@ describe('service year', () => {
     await tapControl(/Service year 2026\/2027/);
     await tapControl(/^March/);
     await tapControl('Use default role');
-    expect(await findControl(/^March, Regular Pioneer/)).toBeOnTheScreen();
+    expect(await findControl(/^March.*Regular Pioneer/)).toBeOnTheScreen();
   });
 
   test('shows an earlier year', async () => {
@@ -45,7 +45,7 @@ describe('service year', () => {
     await launchApp(device);
     await tapControl(/Service year 2026\/2027/);
     await tapControl('Previous year');
-    expect(await findControl(/^August, Publisher, 1:30/)).toBeOnTheScreen();
+    expect(await findControl(/^August 1:30/)).toBeOnTheScreen();
   });
 });
 

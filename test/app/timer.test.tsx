@@ -40,7 +40,7 @@ test('acceptance 3: 52 minutes with a 10-minute pause add 0:45 to today', async 
   expect(queryControl('Time to add: 0:45')).toBeOnTheScreen();
   expect(screen.getByLabelText('On the timer: 0:42:00')).toBeOnTheScreen();
   await tapControl('Save');
-  expect(await findControl('Today, Thursday, 14 January: 0:45')).toBeOnTheScreen();
+  expect(await findControl('Thu 14: 0:45')).toBeOnTheScreen();
 });
 
 test('keeps running through an app kill after a one-tap start', async () => {
@@ -82,7 +82,7 @@ test('caps the day at 24:00 with a warning', async () => {
   await runAndStopTimer(60, 1410);
   await tapControl('Save');
   expect(screen.getByText(/only 0:30 counts/)).toBeOnTheScreen();
-  expect(queryControl('Today, Thursday, 14 January: 24:00')).toBeOnTheScreen();
+  expect(queryControl('Thu 14: 24:00')).toBeOnTheScreen();
 });
 
 test('commits the corrected result when the screen is left', async () => {
@@ -113,7 +113,7 @@ test('offers Discard for a result that was committed at launch', async () => {
   await launchApp(device);
   await tapControl('Discard');
   await tapControl('Discard time');
-  expect(await findControl('Today, Thursday, 14 January: 0:30')).toBeOnTheScreen();
+  expect(await findControl('Thu 14: 0:30')).toBeOnTheScreen();
 });
 
 test('keeps the result on screen when saving it fails', async () => {
