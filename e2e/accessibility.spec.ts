@@ -20,7 +20,7 @@ function listSmallTargets(page: Page): Promise<string[]> {
       controls
         .filter((control) => control.offsetWidth > 0)
         .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < minSize)
-        .map((control) => control.ariaLabel ?? control.innerText),
+        .map((control) => control.ariaLabel ?? control.textContent),
     sizes.touchTarget
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { PressableOpacity } from '@/components/ui/PressableOpacity';
 import { useLocalization, useToday } from '@/contexts/app-contexts';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { getDayOfMonth, type IsoDate } from '@/lib/dates/calendar';
 import { formatDuration } from '@/lib/dates/duration';
 import type { DayEntry } from '@/lib/ministry/day-entry';
@@ -27,6 +28,7 @@ export function DayCell({ date, entry, variant }: DayCellProps) {
   const navigation = useNavigation();
   const { formatDateTitle } = useLocalization();
   const isToday = date === useToday();
+  const isCompact = useIsCompact();
   const isInWeek = variant === 'week';
   const duration = formatDuration(entry?.minutes ?? 0);
   const dateLabel = formatDateTitle(date, 'weekdayDayMonth');
@@ -69,7 +71,7 @@ export function DayCell({ date, entry, variant }: DayCellProps) {
           color={isToday ? 'onAccent' : durationColor}
           numberOfLines={1}
           adjustsFontSizeToFit
-          style={styles.duration}
+          style={isCompact && styles.compactDuration}
           {...textProps}
         >
           {isInWeek || entry ? duration : ' '}
@@ -86,5 +88,5 @@ const useStyles = createStylesHook((colors) => ({
   framed: { borderWidth: 1, borderColor: colors.control, backgroundColor: colors.surface },
   logged: { borderColor: colors.accentTint, backgroundColor: colors.accentTint },
   today: { borderColor: colors.accent, backgroundColor: colors.accent },
-  duration: { letterSpacing: -0.2 },
+  compactDuration: { fontSize: 11, letterSpacing: -0.3 },
 }));

@@ -11,6 +11,7 @@ import { StepperRow } from '@/components/ui/StepperRow';
 import { TextField } from '@/components/ui/TextField';
 import { useServices } from '@/contexts/app-contexts';
 import { showToast } from '@/hooks/show-toast';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useOverlay } from '@/hooks/use-overlay';
 import { formatHoursAndMinutes, MINUTES_PER_HOUR } from '@/lib/dates/duration';
 import {
@@ -36,6 +37,7 @@ interface DayFieldsProps {
 export function DayFields({ values, offersCredit, onChange }: DayFieldsProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const isCompact = useIsCompact();
   const creditDialog = useOverlay();
 
   const addMinutes = (deltaMinutes: number) => {
@@ -86,7 +88,7 @@ export function DayFields({ values, offersCredit, onChange }: DayFieldsProps) {
         />
         {offersCredit && (
           <ListRow
-            icon={HardHat}
+            icon={isCompact ? undefined : HardHat}
             title={t('ministry.credit')}
             value={formatHoursAndMinutes(values.creditMinutes)}
             onPress={creditDialog.open}

@@ -11,6 +11,7 @@ import { sizes } from '@/theme/tokens';
 import { DurationDialog } from './DurationDialog';
 
 const DAY_RANGE = { minimum: 0, maximum: MINUTES_PER_DAY };
+const COMPACT_FIGURE = { fontSize: 46, lineHeight: 56 };
 
 interface DurationStepperProps {
   label: string;
@@ -40,7 +41,13 @@ export function DurationStepper({ label, minutes, stepMinutes, onChange }: Durat
           onPress={() => dialog.open()}
           style={layout.fill}
         >
-          <AppText variant="figureHuge" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="figureHuge"
+            align="center"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={isCompact && COMPACT_FIGURE}
+          >
             {value}
           </AppText>
         </PressableOpacity>

@@ -29,7 +29,7 @@ export function MonthCard({ summary }: { summary: MonthSummary }) {
 
   return (
     <Card style={[layout.stack, { paddingBottom: spacing.md }]}>
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, { rowGap: spacing.xs }]}>
         <AppText role="heading" variant="heading">
           {formatDateTitle(month, isSameYear(month, currentMonth) ? 'month' : 'monthYear')}
         </AppText>

@@ -46,7 +46,7 @@ export function YearOverviewCard({ year, onStep }: YearOverviewCardProps) {
           </AppText>
         )}
       </View>
-      <YearChart months={year.months} />
+      {(progress.hasGoal || progress.countedMinutes > 0) && <YearChart months={year.months} />}
       {pace && (
         <>
           <Divider />

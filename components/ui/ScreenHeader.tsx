@@ -8,6 +8,8 @@ import { sizes, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+const ACTION_WIDTH = 76;
+
 interface ScreenHeaderProps {
   title?: string;
   /** For a screen that slides up: an X or a chevron down, labelled "Close". */
@@ -18,9 +20,11 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, closeIcon, action }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Equal sides keep the title centred.
+  const sideStyle = [styles.side, { flexBasis: action ? ACTION_WIDTH : sizes.touchTarget }];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           icon={closeIcon ?? ChevronLeft}
           label={t(closeIcon ? 'common.close' : 'common.back')}
@@ -39,7 +43,7 @@ export function ScreenHeader({ title, closeIcon, action }: ScreenHeaderProps) {
           {title}
         </AppText>
       )}
-      <View style={[styles.side, styles.action]}>{action}</View>
+      <View style={[sideStyle, styles.action]}>{action}</View>
     </View>
   );
 }
@@ -51,7 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  side: { flexGrow: 1, flexBasis: 72, flexDirection: 'row', alignItems: 'center' },
+  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   action: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });
