@@ -2,11 +2,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 import type { ShareSheet } from '@/services/sharing/share-sheet';
+import { deleteCacheDirectory, SHARE_DIRECTORY_NAME } from './cache-directories';
 
 /** The receiving app may read a file after the sheet closes, so each share deletes the one before. */
 function createEmptyShareDirectory(): Directory {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  deleteCacheDirectory(SHARE_DIRECTORY_NAME);
+  const directory = new Directory(Paths.cache, SHARE_DIRECTORY_NAME);
   directory.create();
   return directory;
 }

@@ -1,0 +1,70 @@
+import type { UserData } from '@/lib/backup/backup';
+import {
+  loadTables,
+  type RecordOf,
+  TABLE_NAMES,
+  TABLES,
+  type TableName,
+} from '@/lib/backup/tables';
+import { sumBy } from '@/lib/numbers/arithmetic';
+import type { SqlConnection } from '@/services/database/sql-connection';
+import { getSettings, updateSettings } from '@/services/settings/settings-repository';
+
+/** The number of records in one INSERT. */
+const BATCH_SIZE = 2000;
+
+async function readTable<Name extends TableName>(sql: SqlConnection, table: Name) {
+  const { keyFields, booleanFields = [], jsonFields = [] } = TABLES[table];
+  const rows = await sql.getRows<Record<string, unknown>>(
+    `SELECT * FROM ${table} ORDER BY ${keyFields.join(', ')}`
+  );
+  for (const row of rows) {
+    for (const field of booleanFields) row[field] = row[field] === null ? null : row[field] === 1;
+    for (const field of jsonFields) row[field] = JSON.parse(String(row[field]));
+  }
+  return rows as RecordOf[Name][];
+}
+
+/** The snapshot is consistent, because no other task runs between the statements of one task. */
+export async function readUserData(sql: SqlConnection): Promise<UserData> {
+  const settings = await getSettings(sql);
+  return { settings, ...(await loadTables((table) => readTable(sql, table))) };
+}
+
+/** The records' keys name the columns. They come from a schema or a table, never from a file. */
+async function insertRecords(sql: SqlConnection, table: TableName, records: object[]) {
+  const columns = Object.keys(records[0] ?? {});
+  await sql.runStatement(
+    `INSERT INTO ${table} (${columns.join(', ')})
+     SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')} FROM json_each(?)`,
+    [JSON.stringify(records)]
+  );
+}
+
+/** Returns every user table to its state after an install. Only the icon picker sets `iconId`. */
+export async function deleteUserData(sql: SqlConnection): Promise<void> {
+  for (const table of TABLE_NAMES) await sql.runStatement(`DELETE FROM ${table}`);
+  await sql.runStatement('REPLACE INTO settings (id, iconId) SELECT id, iconId FROM settings');
+}
+
+/** Runs in the caller's transaction and keeps the device's `iconId`. */
+export async function replaceUserData(
+  sql: SqlConnection,
+  userData: UserData,
+  onProgress?: (fraction: number) => void
+): Promise<void> {
+  await deleteUserData(sql);
+  const { iconId: _iconId, ...settings } = userData.settings;
+  await updateSettings(sql, settings);
+
+  const recordCount = sumBy(TABLE_NAMES, (table) => userData[table].length);
+  let insertedCount = 0;
+  for (const table of TABLE_NAMES) {
+    for (let start = 0; start < userData[table].length; start += BATCH_SIZE) {
+      const batch = userData[table].slice(start, start + BATCH_SIZE);
+      await insertRecords(sql, table, batch);
+      insertedCount += batch.length;
+      onProgress?.(insertedCount / recordCount);
+    }
+  }
+}
