@@ -8,6 +8,7 @@ import { previewFilePicker } from './stand-ins/file-picker';
 import { previewNotifier } from './stand-ins/notifier';
 import { PreviewPager } from './stand-ins/PreviewPager';
 import { PreviewTimePicker } from './stand-ins/PreviewTimePicker';
+import { previewQuestionBank } from './stand-ins/question-bank';
 import { previewPdfPrinter, previewShareSheet } from './stand-ins/sharing';
 import { previewTimerWidgets } from './stand-ins/timer-widgets';
 
@@ -33,6 +34,7 @@ export const previewServices: AppServices = {
   network: { isOffline: async () => !navigator.onLine },
   notifier: previewNotifier,
   chapterSource: previewChapterSource,
+  questionBank: previewQuestionBank,
   shareSheet: previewShareSheet,
   filePicker: previewFilePicker,
   pdfPrinter: previewPdfPrinter,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { FilePicker } from './backup/file-picker';
 import type { Database } from './database/database';
 import type { Notifier } from './notifications/notifier';
+import type { QuestionBank } from './quiz/question-bank';
 import type { ChapterSource } from './reading/chapter-source';
 import type { PdfPrinter } from './reports/pdf-printer';
 import type { Clock } from './service-context';
@@ -31,6 +32,7 @@ export interface AppServices {
   network: Network;
   notifier: Notifier;
   chapterSource: ChapterSource;
+  questionBank: QuestionBank;
   shareSheet: ShareSheet;
   filePicker: FilePicker;
   pdfPrinter: PdfPrinter;

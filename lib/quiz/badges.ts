@@ -1,3 +1,4 @@
+import type { IsoTimestamp } from '@/lib/dates/calendar';
 import { BOOKS, type BookCode, TOTAL_CHAPTER_COUNT } from '@/lib/reading/books';
 
 export const BADGE_CODES = [
@@ -11,6 +12,11 @@ export const BADGE_CODES = [
 ] as const;
 export type BadgeCode = (typeof BADGE_CODES)[number];
 
+export interface EarnedBadge {
+  code: BadgeCode;
+  earnedAt: IsoTimestamp;
+}
+
 export interface BadgeStatistics {
   /** Of all cycles, replays included. */
   attemptCount: number;
@@ -18,7 +24,7 @@ export interface BadgeStatistics {
   streakDayCount: number;
   /** Distinct chapters with an attempt in the current cycle. A missing book counts as 0. */
   quizzedChapterCounts: Partial<Record<BookCode, number>>;
-  /** Of the current cycle. */
+  /** Of the cycle that has the most: all chapters once a cycle has been finished. */
   readChapterCount: number;
 }
 
@@ -67,4 +73,25 @@ export function listNewBadges(
     const { current, target } = getBadgeProgress(code, statistics);
     return current === target && !earnedCodes.includes(code);
   });
+}
+
+export interface BadgeStatus {
+  code: BadgeCode;
+  isEarned: boolean;
+  /** Null while locked, and for a badge that imported data has reached but does not list. */
+  earnedAt: IsoTimestamp | null;
+  progress: BadgeProgress;
+}
+
+/** Every badge, the earned ones first. */
+export function listBadgeStatuses(
+  statistics: BadgeStatistics,
+  earnedBadges: readonly EarnedBadge[]
+): BadgeStatus[] {
+  return BADGE_CODES.map((code) => {
+    const earnedAt = earnedBadges.find((badge) => badge.code === code)?.earnedAt ?? null;
+    const progress = getBadgeProgress(code, statistics);
+    const isEarned = earnedAt !== null || progress.current === progress.target;
+    return { code, isEarned, earnedAt, progress };
+  }).sort((first, second) => Number(second.isEarned) - Number(first.isEarned));
 }

@@ -12,6 +12,7 @@ import {
   GREEK_BOOKS,
   HEBREW_BOOKS,
   listBookChapters,
+  TOTAL_CHAPTER_COUNT,
 } from './books';
 
 export const PLAN_TYPES = ['continuous', 'ntFirst', 'custom', 'free'] as const;
@@ -32,6 +33,15 @@ export interface ReadingPlan {
   /** Chapters read before this instant are never assigned, even when read on the same day. */
   savedAt: IsoTimestamp;
 }
+
+/** What the user chooses for a plan. */
+export type PlanChoices = Pick<ReadingPlan, 'type' | 'lengthDays' | 'bookOrder'>;
+
+export const DEFAULT_PLAN_CHOICES: PlanChoices = {
+  type: 'continuous',
+  lengthDays: PRESET_PLAN_LENGTH_DAYS[0],
+  bookOrder: [],
+};
 
 export interface PlanPreview {
   minChaptersPerDay: number;
@@ -76,4 +86,26 @@ export function previewPlan(period: PlanPeriod, unreadChapterCount: number): Pla
 /** The same order and length, with the local date of `now` as day 1. */
 export function restartPlan(plan: ReadingPlan, now: Date): ReadingPlan {
   return { ...plan, startDate: toLocalDate(now), savedAt: now.toISOString() };
+}
+
+/**
+ * Moves the end date so that `unreadChapterCount` chapters are read from `now` at the plan's pace.
+ * `startDate` moves only as far as `MAX_PLAN_LENGTH_DAYS` requires.
+ */
+export function extendPlan(plan: ReadingPlan, unreadChapterCount: number, now: Date): ReadingPlan {
+  const addedDayCount = Math.ceil((unreadChapterCount * plan.lengthDays) / TOTAL_CHAPTER_COUNT);
+  const endDate = addDays(toLocalDate(now), addedDayCount - 1);
+  const lengthDays = Math.min(getPlanDayNumber(plan, endDate), MAX_PLAN_LENGTH_DAYS);
+  const startDate = addDays(endDate, 1 - lengthDays);
+  return { ...plan, startDate, lengthDays, savedAt: now.toISOString() };
+}
+
+/** `bookOrder` with `bookCode` at `targetIndex`. */
+export function moveBook(
+  bookOrder: readonly BookCode[],
+  bookCode: BookCode,
+  targetIndex: number
+): BookCode[] {
+  const otherCodes = bookOrder.filter((code) => code !== bookCode);
+  return [...otherCodes.slice(0, targetIndex), bookCode, ...otherCodes.slice(targetIndex)];
 }

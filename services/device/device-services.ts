@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import type { AppServices } from '@/services/app-services';
+import { bundledQuestionBank } from '@/services/quiz/bundled-question-bank';
 import { BIBLE_API_URL, createBibleApiClient } from '@/services/reading/bible-api-client';
 import { appStateLifecycle } from '@/services/system/app-state-lifecycle';
 import { getDevicePreferences } from '@/services/system/device-preferences';
@@ -26,6 +27,7 @@ export const deviceServices: Omit<AppServices, 'timerWidgets'> = {
   network: deviceNetwork,
   notifier: deviceNotifier,
   chapterSource: createBibleApiClient(BIBLE_API_URL),
+  questionBank: bundledQuestionBank,
   shareSheet: deviceShareSheet,
   filePicker: deviceFilePicker,
   pdfPrinter: devicePdfPrinter,

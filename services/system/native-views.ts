@@ -7,9 +7,11 @@ export interface PagerProps {
   children: ReactElement[];
 }
 
-/** The platform's control for a time of day. Times are `HH:mm`. */
+/** The platform's control for a time of day, shown while mounted. Times are `HH:mm`. */
 export interface TimePickerProps {
   time: string;
   label: string;
   onTimeChange(time: string): void;
+  /** Called by a control that closes itself, as Android's dialog does. */
+  onClose(): void;
 }

@@ -9,6 +9,7 @@ import { createFakeFilePicker } from './file-picker';
 import { createFakeLifecycle } from './lifecycle';
 import { openNodeSqliteConnection } from './node-sqlite-connection';
 import { createFakeNotifier } from './notifier';
+import { createFakeQuestionBank } from './question-bank';
 import { createFakePdfPrinter, createFakeShareSheet } from './sharing';
 import { createFakeTimerWidgets } from './timer-widgets';
 
@@ -52,6 +53,7 @@ export async function createFakeDevice({
     network,
     notifier: createFakeNotifier(),
     chapterSource: createFakeChapterSource(),
+    questionBank: createFakeQuestionBank(),
     shareSheet: createFakeShareSheet(),
     filePicker: createFakeFilePicker(),
     pdfPrinter: createFakePdfPrinter(),

@@ -1,0 +1,79 @@
+import { addDays, type IsoDate, toLocalDate } from '@/lib/dates/calendar';
+import {
+  BADGE_CODES,
+  type BadgeCode,
+  type BadgeStatistics,
+  type BadgeStatus,
+  type EarnedBadge,
+  listBadgeStatuses,
+  listNewBadges,
+} from '@/lib/quiz/badges';
+import { TOTAL_CHAPTER_COUNT } from '@/lib/reading/books';
+import { countChaptersByBook } from '@/lib/reading/progress';
+import { upsertRow } from '@/services/database/rows';
+import type { SqlConnection } from '@/services/database/sql-connection';
+import { countChapterReads } from '@/services/reading/read-repository';
+import { getSettings } from '@/services/settings/settings-repository';
+import { countAttemptDays, getAttemptTotals, listQuizzedChapters } from './attempt-repository';
+
+export interface Achievements {
+  totalPoints: number;
+  cycle: number;
+  quizzedChapterCount: number;
+  streakDayCount: number;
+  badges: BadgeStatus[];
+}
+
+/** A streak is measured in spans of these lengths, so that one of many years takes few queries. */
+const STREAK_SPAN_DAYS = [512, 64, 8, 1];
+
+/**
+ * The consecutive days with a finished round, replays included. A streak that ends yesterday
+ * still counts, since it can be continued until midnight.
+ */
+export async function countStreakDays(sql: SqlConnection, today: IsoDate): Promise<number> {
+  const isSpanUnbroken = async (lastDate: IsoDate, spanDays: number) =>
+    (await countAttemptDays(sql, addDays(lastDate, 1 - spanDays), lastDate)) === spanDays;
+
+  const endDate = (await isSpanUnbroken(today, 1)) ? today : addDays(today, -1);
+  let dayCount = 0;
+  for (const spanDays of STREAK_SPAN_DAYS) {
+    while (await isSpanUnbroken(addDays(endDate, -dayCount), spanDays)) dayCount += spanDays;
+  }
+  return dayCount;
+}
+
+function listEarnedBadges(sql: SqlConnection): Promise<EarnedBadge[]> {
+  return sql.getRows('SELECT code, earnedAt FROM badges');
+}
+
+async function loadStatistics(sql: SqlConnection, today: IsoDate) {
+  const { currentCycle: cycle } = await getSettings(sql);
+  const quizzedChapters = await listQuizzedChapters(sql, cycle);
+  const statistics: BadgeStatistics = {
+    ...(await getAttemptTotals(sql)),
+    streakDayCount: await countStreakDays(sql, today),
+    quizzedChapterCounts: countChaptersByBook(quizzedChapters),
+    readChapterCount: cycle > 1 ? TOTAL_CHAPTER_COUNT : await countChapterReads(sql, cycle),
+  };
+  return { cycle, quizzedChapterCount: quizzedChapters.length, statistics };
+}
+
+export async function loadAchievements(sql: SqlConnection, today: IsoDate): Promise<Achievements> {
+  const { cycle, quizzedChapterCount, statistics } = await loadStatistics(sql, today);
+  const { totalPoints, streakDayCount } = statistics;
+  const badges = listBadgeStatuses(statistics, await listEarnedBadges(sql));
+  return { totalPoints, cycle, quizzedChapterCount, streakDayCount, badges };
+}
+
+/** Stores and returns the badges that have been reached and are not stored yet. */
+export async function awardNewBadges(sql: SqlConnection, now: Date): Promise<BadgeCode[]> {
+  const earnedCodes = (await listEarnedBadges(sql)).map((badge) => badge.code);
+  if (BADGE_CODES.every((code) => earnedCodes.includes(code))) return [];
+  const { statistics } = await loadStatistics(sql, toLocalDate(now));
+  const newCodes = listNewBadges(statistics, earnedCodes);
+  for (const code of newCodes) {
+    await upsertRow(sql, 'badges', ['code'], { code, earnedAt: now.toISOString() });
+  }
+  return newCodes;
+}
