@@ -1,10 +1,9 @@
-import { addMonths, type IsoMonth } from '@/lib/dates/calendar';
+import type { IsoMonth } from '@/lib/dates/calendar';
 
 /** The calendar year in whose September the service year starts. */
 export type ServiceYear = number;
 
 const SEPTEMBER = 9;
-const MONTHS_PER_YEAR = 12;
 
 export function getServiceYear(month: IsoMonth): ServiceYear {
   const year = Number(month.slice(0, 4));
@@ -20,8 +19,12 @@ export function getLastMonth(serviceYear: ServiceYear): IsoMonth {
 }
 
 export function listMonths(serviceYear: ServiceYear): IsoMonth[] {
-  const firstMonth = getFirstMonth(serviceYear);
-  return Array.from({ length: MONTHS_PER_YEAR }, (_, index) => addMonths(firstMonth, index));
+  return [
+    ...['09', '10', '11', '12'].map((month) => `${serviceYear}-${month}`),
+    ...['01', '02', '03', '04', '05', '06', '07', '08'].map(
+      (month) => `${serviceYear + 1}-${month}`
+    ),
+  ];
 }
 
 export function formatServiceYear(serviceYear: ServiceYear): string {

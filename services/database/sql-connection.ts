@@ -1,9 +1,10 @@
 export type SqlValue = string | number | null;
 
-/** One open SQLite connection. Each driver implements only this. */
+/** One open SQLite connection. */
 export interface SqlConnection {
   /** Runs one or more statements that take no parameters. */
   executeScript(script: string): Promise<void>;
+  /** For a statement that returns no rows. */
   runStatement(statement: string, parameters?: SqlValue[]): Promise<{ changedRowCount: number }>;
   getRows<Row>(statement: string, parameters?: SqlValue[]): Promise<Row[]>;
   close(): Promise<void>;

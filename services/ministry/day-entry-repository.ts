@@ -34,15 +34,17 @@ export async function storeDayEntry(sql: SqlConnection, entry: DayEntry): Promis
   }
 }
 
-/** Months without entries are left out. */
-export function listMonthTotals(sql: SqlConnection, firstMonth: IsoMonth, lastMonth: IsoMonth) {
+/** Months without entries are left out. Grouping by the list's rows spares SQLite a sort. */
+export function listMonthTotals(sql: SqlConnection, months: readonly IsoMonth[]) {
   return sql.getRows<MonthTotals & { month: IsoMonth }>(
-    `SELECT substr(date, 1, 7) AS month,
+    `SELECT months.value AS month,
        sum(minutes) AS loggedMinutes, sum(creditMinutes) AS creditMinutes,
        sum(placements) AS placements, sum(studies) AS studies,
        sum(minutes + placements + studies > 0) AS activeDayCount,
        sum(studies > 0) AS studyDayCount, max(studies) AS maxDailyStudies
-     FROM dayEntries WHERE date BETWEEN ? || '-01' AND ? || '-31' GROUP BY month`,
-    [firstMonth, lastMonth]
+     FROM json_each(?) AS months
+     JOIN dayEntries ON date BETWEEN months.value || '-01' AND months.value || '-31'
+     GROUP BY months.rowid`,
+    [JSON.stringify(months)]
   );
 }

@@ -21,17 +21,18 @@ export async function loadYearSummary(
 ): Promise<YearSummary> {
   const firstMonth = getFirstMonth(serviceYear);
   const lastMonth = getLastMonth(serviceYear);
-  const totals = await listMonthTotals(sql, firstMonth, lastMonth);
+  const months = listMonths(serviceYear);
+  const totals = await listMonthTotals(sql, months);
   const reports = await listMonthlyReports(sql, firstMonth, lastMonth);
   const roleSettings = await listRoleSettingsInForce(sql, firstMonth, lastMonth);
-  const months = listMonths(serviceYear).map((month) =>
+  const summaries = months.map((month) =>
     summarizeMonth(
       totals.find((row) => row.month === month) ?? EMPTY_TOTALS,
       reports.find((row) => row.month === month) ?? createEmptyReport(month),
       roleSettings
     )
   );
-  return summarizeYear(serviceYear, months);
+  return summarizeYear(serviceYear, summaries);
 }
 
 export async function loadMonthSummary(sql: SqlConnection, month: IsoMonth): Promise<MonthSummary> {
