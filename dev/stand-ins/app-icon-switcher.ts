@@ -1,3 +1,11 @@
+import { previewOptions } from '@/dev/preview-options';
 import type { AppIconSwitcher } from '@/services/settings/app-icon-switcher';
 
-export const previewAppIconSwitcher: AppIconSwitcher = { setIcon: async () => undefined };
+/** A browser has no launcher icon. `?iconChange=refused` makes the change fail. */
+export const previewAppIconSwitcher: AppIconSwitcher = {
+  async setIcon(iconId) {
+    if (previewOptions.get('iconChange') === 'refused') {
+      throw new Error(`iconChange=refused rejects iconId ${iconId}`);
+    }
+  },
+};

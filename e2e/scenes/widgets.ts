@@ -1,3 +1,18 @@
+import type { Preview } from '@/e2e/support/preview';
 import type { Scene } from '@/e2e/support/scene';
+import { openSettings } from './settings';
 
-export const WIDGETS_SCENES: Scene[] = [];
+async function chooseSunriseIcon(preview: Preview) {
+  await openSettings(preview);
+  await preview.tapControl(preview.t('icons.name.sunrise'));
+}
+
+export const WIDGETS_SCENES: Scene[] = [
+  { name: 'app-icon', sample: 'pioneer', prepare: chooseSunriseIcon },
+  {
+    name: 'app-icon-refused',
+    sample: 'pioneer',
+    parameters: { iconChange: 'refused' },
+    prepare: chooseSunriseIcon,
+  },
+];

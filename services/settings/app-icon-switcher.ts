@@ -1,3 +1,6 @@
+import type { AppIconId } from '@/lib/settings/app-icons';
+
 export interface AppIconSwitcher {
-  setIcon(iconId: string): Promise<void>;
+  /** Android may close the app in response. */
+  setIcon(iconId: AppIconId): Promise<void>;
 }

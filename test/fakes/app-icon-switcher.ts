@@ -1,5 +1,13 @@
-import type { AppIconSwitcher } from '@/services/settings/app-icon-switcher';
+import type { AppIconId } from '@/lib/settings/app-icons';
 
-export function createFakeAppIconSwitcher(): AppIconSwitcher {
-  return { setIcon: async () => undefined };
+export function createFakeAppIconSwitcher() {
+  const switcher = {
+    iconId: 'default' as AppIconId,
+    isFailing: false,
+    async setIcon(iconId: AppIconId) {
+      if (switcher.isFailing) throw new Error('injected icon switch fault');
+      switcher.iconId = iconId;
+    },
+  };
+  return switcher;
 }
