@@ -32,7 +32,7 @@ function generateNativeProjects(projectRoot: string) {
   });
 }
 
-describe('native sources', defineSyntaxChecks);
+describe('native sources', () => defineSyntaxChecks());
 
 describe('expo prebuild', () => {
   const projectRoot = mkdtempSync(path.join(tmpdir(), 'ministry-time-prebuild-'));

@@ -8,11 +8,13 @@ import {
   queryControl,
   tapControl,
 } from '@/test/support/app-driver';
+import { importText } from '@/test/support/backup';
+import { createFileText } from '@/test/support/backup-records';
 import { createIosDevice } from '@/test/support/ios-widgets';
 import { readDayMinutes } from '@/test/support/seed';
 
 async function expectRunningTimer(elapsedTime: string) {
-  await tapControl(/^Open timer/);
+  await tapControl('Timer');
   expect(screen.getByText('Running')).toBeOnTheScreen();
   expect(screen.getByText(elapsedTime)).toBeOnTheScreen();
 }
@@ -62,6 +64,14 @@ describe('iOS widgets', () => {
     expect(device.bridge.snapshot?.months[0]?.title).toBe('Januar');
   });
 
+  test('the widgets follow an imported backup', async () => {
+    const device = await createIosDevice();
+    await launchApp(device);
+    await act(() => importText(device, createFileText(), 'replace'));
+    await flushUpdates();
+    expect(device.bridge.snapshot?.months[0]?.total).toBe('2:30');
+  });
+
   test('the widgets move to the new month while the app is open at midnight', async () => {
     const device = await createIosDevice({ now: '2027-01-31T23:59:59' });
     await launchApp(device);
@@ -84,6 +94,7 @@ describe('iOS widgets', () => {
     device.bridge.failingCall = 'read';
     await launchApp(device);
     await tapControl('Start timer');
+    await tapControl('Timer');
     await advanceMinutes(device, 60);
     await tapControl('Stop');
     await tapControl('Save');

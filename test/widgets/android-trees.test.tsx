@@ -71,6 +71,14 @@ test("a publisher's small widget shows the days in the ministry in place of a ba
   ]);
 });
 
+test('the idle medium widget shows the month, the day and the time still needed', async () => {
+  const { launcher } = await createPioneerDevice();
+  expect(launcher.listTexts('MediumTimerWidget')).toEqual([
+    ...['January', '24:15', 'of 50\u00a0h'],
+    ...['Logged today', '1:45', '25:45 still needed', 'Start'],
+  ]);
+});
+
 test('the paused medium widget shows the month, the elapsed time and the day', async () => {
   const { launcher, clock } = await createPioneerDevice();
   await launcher.pressButton('Start');

@@ -1,8 +1,9 @@
 'use no memo';
 
 import { FlexWidget, OverlapWidget, SvgWidget } from 'react-native-android-widget';
+import { formatDuration } from '@/lib/dates/duration';
 import { describeSession, type SessionText } from '@/lib/widgets/session-text';
-import { describeMonth, describeToday, type WidgetMonth } from '@/lib/widgets/widget-state';
+import { describeMonth, type WidgetMonth } from '@/lib/widgets/widget-state';
 import { spacing } from '@/theme/tokens';
 import { WidgetControls } from './WidgetControls';
 import { WidgetFigures } from './WidgetFigures';
@@ -35,11 +36,15 @@ function MonthRing({ month, style }: { month: WidgetMonth; style: WidgetStyle })
 }
 
 export function MediumTimerWidget({ state, style }: TimerWidgetProps) {
-  const { session, t } = state;
+  const { session, todayMinutes, t } = state;
   const month = describeMonth(state.currentMonth, state);
   const { caption, headline, detail }: SessionText = session
     ? describeSession(session, state)
-    : { caption: t('timer.state.idle'), headline: month.status, detail: describeToday(state) };
+    : {
+        caption: t('timer.loggedToday'),
+        headline: formatDuration(todayMinutes),
+        detail: month.status,
+      };
   return (
     <WidgetFrame
       style={style}

@@ -20,7 +20,7 @@ export function WidgetFrame({ style, arrangement, ...contentProps }: WidgetFrame
       style={{
         width: 'match_parent',
         height: 'match_parent',
-        padding: style.padding,
+        ...style.padding,
         borderRadius: 24,
         backgroundColor: style.colors.surface,
         ...arrangement,
