@@ -2,11 +2,19 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '@/app/screens/AboutScreen';
+import { AchievementsScreen } from '@/app/screens/AchievementsScreen';
+import { BookOrderScreen } from '@/app/screens/BookOrderScreen';
+import { BookScreen } from '@/app/screens/BookScreen';
 import { CalendarScreen } from '@/app/screens/CalendarScreen';
 import { DayEntryScreen } from '@/app/screens/DayEntryScreen';
 import { EarlierTotalsScreen } from '@/app/screens/EarlierTotalsScreen';
+import { MemorialScreen } from '@/app/screens/MemorialScreen';
 import { MonthlyReportScreen } from '@/app/screens/MonthlyReportScreen';
+import { NewCycleScreen } from '@/app/screens/NewCycleScreen';
 import { OnboardingScreen } from '@/app/screens/OnboardingScreen';
+import { PlanSetupScreen } from '@/app/screens/PlanSetupScreen';
+import { QuizScreen } from '@/app/screens/QuizScreen';
+import { ReaderScreen } from '@/app/screens/ReaderScreen';
 import { RoleHistoryScreen } from '@/app/screens/RoleHistoryScreen';
 import { ServiceYearScreen } from '@/app/screens/ServiceYearScreen';
 import { SettingsScreen } from '@/app/screens/SettingsScreen';
@@ -64,10 +72,22 @@ export function RootNavigator() {
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="RoleHistory" component={RoleHistoryScreen} />
               <Stack.Screen name="About" component={AboutScreen} />
+              <Stack.Screen name="Book" component={BookScreen} />
+              <Stack.Screen name="Reader" component={ReaderScreen} />
+              <Stack.Screen name="PlanSetup" component={PlanSetupScreen} />
+              <Stack.Screen name="NewCycle" component={NewCycleScreen} options={slideUpOptions} />
+              <Stack.Screen name="Memorial" component={MemorialScreen} />
+              <Stack.Screen name="Quiz" component={QuizScreen} options={slideUpOptions} />
+              <Stack.Screen name="Achievements" component={AchievementsScreen} />
             </>
           ) : (
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           )}
+          <Stack.Screen
+            name="BookOrder"
+            component={BookOrderScreen}
+            navigationKey={String(onboardingCompleted)}
+          />
         </Stack.Navigator>
         <TimerReviewSheet />
       </SheetHost>

@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { HomeScreen } from '@/app/screens/HomeScreen';
 import { ReadingScreen } from '@/app/screens/ReadingScreen';
+import { useNotificationTaps } from '@/hooks/notifications/use-notification-taps';
 import type { TabParams } from './routes';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  useNotificationTaps();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,22 +1,28 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation/routes';
 import { RestoreBackupButton } from '@/components/backup/RestoreBackupButton';
 import { LanguageStep } from '@/components/onboarding/LanguageStep';
 import { NameStep } from '@/components/onboarding/NameStep';
 import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
+import { PlanStep } from '@/components/onboarding/PlanStep';
 import { RoleStep } from '@/components/onboarding/RoleStep';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { TextButton } from '@/components/ui/TextButton';
 import { useLocalization } from '@/contexts/app-contexts';
 import { useCurrentMonth } from '@/hooks/ministry/use-summaries';
+import { usePlanDraft } from '@/hooks/reading/use-plan';
 import { useCompleteOnboarding } from '@/hooks/settings/use-settings-mutations';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { getStandardRoleGoal } from '@/lib/ministry/roles';
 import { getFirstMonth, getServiceYear } from '@/lib/ministry/service-year';
+import { DEFAULT_PLAN_CHOICES, type PlanChoices } from '@/lib/reading/plan';
 
-const STEPS = ['language', 'name', 'role'] as const;
+const STEPS = ['language', 'name', 'role', 'plan'] as const;
 
-export function OnboardingScreen() {
+export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>) {
   const { t } = useTranslation();
   const { locale } = useLocalization();
   const currentMonth = useCurrentMonth();
@@ -27,19 +33,26 @@ export function OnboardingScreen() {
     ...getStandardRoleGoal('publisher'),
     fromMonth: getFirstMonth(getServiceYear(currentMonth)),
   });
+  const planDraft = usePlanDraft(DEFAULT_PLAN_CHOICES, route.params?.bookOrder);
+  const isFocused = useIsFocused();
 
   const step = STEPS[stepIndex];
   const isLastStep = stepIndex === STEPS.length - 1;
   const showNextStep = () => setStepIndex(stepIndex + 1);
   const showPreviousStep = () => setStepIndex(stepIndex - 1);
-  useAndroidBack(stepIndex > 0, showPreviousStep);
+  useAndroidBack(isFocused && stepIndex > 0, showPreviousStep);
+  const finishOnboarding = (plan?: PlanChoices) =>
+    completeOnboarding.mutate({ locale, name, defaultRole, plan });
 
   const footer = isLastStep ? (
-    <Button
-      label={t('onboarding.finish')}
-      isBusy={completeOnboarding.isPending}
-      onPress={() => completeOnboarding.mutate({ locale, name, defaultRole })}
-    />
+    <>
+      <Button
+        label={t('onboarding.finish')}
+        isBusy={completeOnboarding.isPending}
+        onPress={() => finishOnboarding(planDraft.choices)}
+      />
+      <TextButton label={t('onboarding.plan.skip')} onPress={finishOnboarding} />
+    </>
   ) : (
     <>
       <Button label={t('common.continue')} onPress={showNextStep} />
@@ -57,6 +70,7 @@ export function OnboardingScreen() {
       {step === 'language' && <LanguageStep />}
       {step === 'name' && <NameStep name={name} onChange={setName} onSubmit={showNextStep} />}
       {step === 'role' && <RoleStep defaultRole={defaultRole} onChange={setDefaultRole} />}
+      {step === 'plan' && <PlanStep draft={planDraft} />}
     </Screen>
   );
 }

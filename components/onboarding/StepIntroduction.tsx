@@ -7,7 +7,8 @@ import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 
 interface StepIntroductionProps {
-  icon: LucideIcon;
+  /** Left out on a step whose fields need the room. */
+  icon?: LucideIcon;
   title: string;
   message: string;
 }
@@ -16,7 +17,7 @@ export function StepIntroduction({ icon, title, message }: StepIntroductionProps
   const isCompact = useIsCompact();
   return (
     <View style={[layout.tightStack, { marginVertical: isCompact ? 0 : spacing.sm }]}>
-      {!isCompact && (
+      {icon && !isCompact && (
         <View style={{ marginBottom: spacing.md }}>
           <Coin icon={icon} />
         </View>

@@ -1,3 +1,6 @@
-import type { Scene } from '@/e2e/support/scene';
+import { MEMORIAL_SCENES } from './memorial';
+import { PLAN_SCENES } from './plan';
+import { QUIZ_SCENES } from './quiz';
+import { READING_SCENES } from './reading';
 
-export const BIBLE_SCENES: Scene[] = [];
+export const BIBLE_SCENES = [...READING_SCENES, ...PLAN_SCENES, ...MEMORIAL_SCENES, ...QUIZ_SCENES];

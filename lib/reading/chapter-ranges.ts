@@ -34,3 +34,10 @@ export function formatChapterRanges(chapters: readonly ChapterReference[], local
     .map((range) => formatChapterRange(range, locale))
     .join('; ');
 }
+
+export function isChapterInRange(reference: ChapterReference, range: ChapterRange): boolean {
+  const { bookCode, chapter } = reference;
+  return (
+    bookCode === range.bookCode && chapter >= range.startChapter && chapter <= range.endChapter
+  );
+}

@@ -41,13 +41,3 @@ export interface ChapterText extends ChapterReference {
   translationId: string;
   blocks: ChapterBlock[];
 }
-
-export function listBlockSpans(block: ChapterBlock): VerseSpan[] {
-  if (block.type === 'paragraph') return block.spans;
-  return block.type === 'poetryLine' ? [block] : [];
-}
-
-/** The index of the block in which `verse` starts, or -1. */
-export function findVerseBlockIndex(blocks: readonly ChapterBlock[], verse: number): number {
-  return blocks.findIndex((block) => listBlockSpans(block).some((span) => span.verse === verse));
-}

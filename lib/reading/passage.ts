@@ -24,14 +24,6 @@ export function createVersePassage({ bookCode, chapter, verse }: VerseReference)
   };
 }
 
-export function listPassageChapters(passage: Passage): ChapterReference[] {
-  const { bookCode, startChapter, endChapter } = passage;
-  return Array.from({ length: endChapter - startChapter + 1 }, (_, index) => ({
-    bookCode,
-    chapter: startChapter + index,
-  }));
-}
-
 export function isVerseInPassage(reference: VerseReference, passage: Passage): boolean {
   const { bookCode, chapter, verse } = reference;
   if (bookCode !== passage.bookCode) return false;

@@ -99,13 +99,3 @@ export function extendPlan(plan: ReadingPlan, unreadChapterCount: number, now: D
   const startDate = addDays(endDate, 1 - lengthDays);
   return { ...plan, startDate, lengthDays, savedAt: now.toISOString() };
 }
-
-/** `bookOrder` with `bookCode` at `targetIndex`. */
-export function moveBook(
-  bookOrder: readonly BookCode[],
-  bookCode: BookCode,
-  targetIndex: number
-): BookCode[] {
-  const otherCodes = bookOrder.filter((code) => code !== bookCode);
-  return [...otherCodes.slice(0, targetIndex), bookCode, ...otherCodes.slice(targetIndex)];
-}

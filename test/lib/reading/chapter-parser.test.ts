@@ -1,5 +1,4 @@
 import { parseChapterResponse } from '@/lib/reading/chapter-parser';
-import { findVerseBlockIndex } from '@/lib/reading/chapter-text';
 import { createResponse, createVerse, JOHN_3, parseBlocks } from './response-fixtures';
 
 test('consecutive prose verses share a paragraph', () => {
@@ -91,10 +90,4 @@ test('a response in another translation fails', () => {
   expect(() => parseChapterResponse(response, 'en', JOHN_3)).toThrow(
     'Expected chapter eng_asv/JHN/3, received deu_elo/JHN/3'
   );
-});
-
-test('a verse is found in the block where it starts', () => {
-  const line = { text: 'A line.', poem: 1 };
-  const blocks = parseBlocks([createVerse(1, 'First.'), createVerse(2, line, line)]);
-  expect(findVerseBlockIndex(blocks, 2)).toBe(1);
 });

@@ -1,0 +1,72 @@
+import { useDeferredValue } from 'react';
+import { useLocalization, useToday } from '@/contexts/app-contexts';
+import { useStartChapterQuiz } from '@/hooks/quiz/use-quiz';
+import { useMarkChapters } from '@/hooks/reading/use-reading-progress';
+import { getAssignment, toChapterIndexSet } from '@/lib/reading/assignment';
+import {
+  type BookCode,
+  type ChapterReference,
+  formatChapter,
+  getGlobalIndex,
+  listBookChapters,
+} from '@/lib/reading/books';
+import type { ReadingProgress } from '@/lib/reading/progress';
+import { ChapterTile, type TapMode } from './ChapterTile';
+import { TileGrid, useTileWidth } from './TileGrid';
+
+const MIN_TILE_WIDTH = 56;
+/** Fills a phone's screen. The rest of a long book follows in a background render. */
+const FIRST_RENDER_TILE_COUNT = 50;
+
+interface ChapterGridProps {
+  bookCode: BookCode;
+  progress: ReadingProgress;
+  quizzedChapters: readonly ChapterReference[];
+  tapMode: TapMode;
+  onOpen(reference: ChapterReference): void;
+}
+
+export function ChapterGrid(props: ChapterGridProps) {
+  const { bookCode, progress, quizzedChapters, tapMode, onOpen } = props;
+  const { locale } = useLocalization();
+  const today = useToday();
+  const markChapters = useMarkChapters();
+  const startQuiz = useStartChapterQuiz();
+  const tileWidth = useTileWidth(MIN_TILE_WIDTH, 1.25);
+  const tileCount = useDeferredValue(Infinity, FIRST_RENDER_TILE_COUNT);
+
+  const readIndexes = toChapterIndexSet(progress.reads);
+  const quizzedIndexes = toChapterIndexSet(quizzedChapters);
+  const assignment = getAssignment(progress.plan, progress.reads, today);
+  const assignedIndexes = toChapterIndexSet(assignment?.chapters ?? []);
+  const toggleChapter = (reference: ChapterReference, isRead: boolean) =>
+    markChapters({
+      chapters: [reference],
+      isRead: !isRead,
+      undoSubject: formatChapter(reference, locale),
+    });
+
+  return (
+    <TileGrid>
+      {listBookChapters(bookCode)
+        .slice(0, tileCount)
+        .map((reference) => {
+          const index = getGlobalIndex(reference);
+          return (
+            <ChapterTile
+              key={index}
+              {...reference}
+              width={tileWidth}
+              tapMode={tapMode}
+              isRead={readIndexes.has(index)}
+              isQuizzed={quizzedIndexes.has(index)}
+              isAssignedToday={assignedIndexes.has(index)}
+              onToggle={toggleChapter}
+              onOpen={onOpen}
+              onQuiz={startQuiz}
+            />
+          );
+        })}
+    </TileGrid>
+  );
+}

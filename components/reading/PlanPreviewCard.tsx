@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { useLocalization, useToday } from '@/contexts/app-contexts';
+import { type PlanChoices, previewPlan } from '@/lib/reading/plan';
+
+interface PlanPreviewCardProps {
+  choices: PlanChoices;
+  unreadChapterCount: number;
+}
+
+/** The pace and the end date of a plan that starts today. Free mode has neither. */
+export function PlanPreviewCard({ choices, unreadChapterCount }: PlanPreviewCardProps) {
+  const { t } = useTranslation();
+  const { formatDate } = useLocalization();
+  const today = useToday();
+  if (choices.type === 'free') return null;
+  const {
+    minChaptersPerDay: minimum,
+    maxChaptersPerDay: maximum,
+    finishDate,
+  } = previewPlan({ startDate: today, lengthDays: choices.lengthDays }, unreadChapterCount);
+  return (
+    <Card isTinted>
+      <AppText aria-live="polite" variant="sectionTitle">
+        {minimum === maximum
+          ? t('reading.plan.pace', { count: maximum })
+          : t('reading.plan.paceRange', { minimum, maximum })}
+      </AppText>
+      <AppText variant="small" color="textSecondary">
+        {t('reading.plan.period', { date: formatDate(finishDate, 'fullDate') })}
+      </AppText>
+    </Card>
+  );
+}

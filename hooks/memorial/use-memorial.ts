@@ -1,0 +1,29 @@
+import { useToday } from '@/contexts/app-contexts';
+import { useDatabaseQuery, useServiceMutation } from '@/hooks/use-database';
+import { getMemorialSchedule, type MemorialSchedule } from '@/lib/memorial/schedule';
+import {
+  listReadPassageIds,
+  markPassage,
+  type PassageMark,
+} from '@/services/memorial/memorial-service';
+
+export function useMemorialSchedule(): MemorialSchedule {
+  return getMemorialSchedule(useToday());
+}
+
+export function useReadPassageIds() {
+  const { year } = useMemorialSchedule();
+  return useDatabaseQuery({
+    queryKey: ['readPassageIds', year],
+    topics: ['memorial'],
+    read: (sql) => listReadPassageIds(sql, year),
+  });
+}
+
+export function useMarkPassage() {
+  const { year } = useMemorialSchedule();
+  return useServiceMutation((context, mark: Omit<PassageMark, 'year'>) => {
+    context.haptics.playSelection();
+    return markPassage(context, { ...mark, year });
+  });
+}

@@ -1,0 +1,22 @@
+import { useToday } from '@/contexts/app-contexts';
+import { useDatabaseQuery } from '@/hooks/use-database';
+import { countStreakDays, loadAchievements } from '@/services/quiz/achievement-service';
+
+export function useAchievements() {
+  const today = useToday();
+  return useDatabaseQuery({
+    queryKey: ['achievements', today],
+    topics: ['quiz', 'reading'],
+    read: (sql) => loadAchievements(sql, today),
+  });
+}
+
+export function useStreakDayCount(): number {
+  const today = useToday();
+  const streak = useDatabaseQuery({
+    queryKey: ['streak', today],
+    topics: ['quiz'],
+    read: (sql) => countStreakDays(sql, today),
+  });
+  return streak.data ?? 0;
+}
