@@ -61,7 +61,6 @@ test('a long press on an unread chapter shows the hint and does not tick it', as
 test('a book that is dragged to the top is read first', async ({ page }) => {
   const preview = await openPreview(page, { sample: 'empty' });
   await openBookOrder(preview);
-  await preview.getControl('Leviticus, position 3').waitFor();
   await waitForTransitions(page);
   const source = await preview.getControl('Leviticus, position 3').boundingBox();
   const target = await preview.getControl('Genesis, position 1').boundingBox();

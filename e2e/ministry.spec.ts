@@ -9,6 +9,7 @@ test('a new user finds time logged by hand and by timer after a reload', async (
   await page.getByLabel('Name (optional)').fill('Anna');
   await tapControl('Continue');
   await tapControl(/^Regular Pioneer/);
+  await tapControl('Continue');
   await tapControl('Get started');
 
   await tapControl('Add time');

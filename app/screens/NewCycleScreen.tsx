@@ -1,4 +1,4 @@
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function NewCycleScreen({ navigation }: ScreenProps<'NewCycle'>) {
     <Screen header={<ScreenHeader closeIcon={X} />} footer={footer}>
       <View style={[layout.centered, styles.frame]}>
         <Celebration radius={140}>
-          <Coin icon={Library} size={isCompact ? 88 : 136} />
+          <Coin icon={LibraryBig} size={isCompact ? 88 : 136} />
         </Celebration>
         <AppText role="heading" variant="pageTitle" align="center" style={styles.title}>
           {t('reading.cycle.congratulation')}

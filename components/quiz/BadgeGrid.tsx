@@ -47,7 +47,9 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }) {
             onPress={() => detailSheet.open(badge)}
             style={[styles.tile, { width: tileWidth }]}
           >
-            <Coin icon={BADGE_ICONS[code]} isLocked={!isEarned} />
+            <View style={styles.coin}>
+              <Coin icon={BADGE_ICONS[code]} isLocked={!isEarned} />
+            </View>
             <View>
               <AppText variant="smallStrong" align="center" maxFontSizeMultiplier={1.5}>
                 {name}
@@ -82,12 +84,8 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }) {
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.xs,
-    paddingVertical: 14,
-  },
-  progress: { width: '70%', marginTop: 'auto' },
+  tile: { alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  coin: { marginTop: spacing.sm },
+  progress: { width: '70%', marginTop: 'auto', marginBottom: spacing.xs },
   detail: { gap: spacing.lg, paddingVertical: spacing.lg },
 });

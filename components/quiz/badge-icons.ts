@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Award from 'lucide-react-native/icons/award';
 import BookCheck from 'lucide-react-native/icons/book-check';
 import Flame from 'lucide-react-native/icons/flame';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import Sprout from 'lucide-react-native/icons/sprout';
 import Star from 'lucide-react-native/icons/star';
 import Trophy from 'lucide-react-native/icons/trophy';
@@ -15,5 +15,5 @@ export const BADGE_ICONS: Record<BadgeCode, LucideIcon> = {
   points1000: Trophy,
   wholeBook: BookCheck,
   streak7: Flame,
-  cycleComplete: Library,
+  cycleComplete: LibraryBig,
 };

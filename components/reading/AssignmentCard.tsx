@@ -90,7 +90,7 @@ export function AssignmentCard({ assignment, reads, onOpenChapter }: AssignmentC
   const readIndexes = toChapterIndexSet(reads);
   const quizzedIndexes = toChapterIndexSet(useQuizzedChapters().data ?? []);
   return (
-    <Card style={styles.card}>
+    <Card style={{ paddingVertical: 0 }}>
       <AssignmentSummary assignment={assignment} />
       {chapters.length > MAX_CHAPTER_ROW_COUNT ? (
         <ChapterRangeList chapters={chapters} reads={reads} />
@@ -116,7 +116,6 @@ export function AssignmentCard({ assignment, reads, onOpenChapter }: AssignmentC
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0 },
   summary: { gap: spacing.md, paddingVertical: 14 },
   quizOffer: { marginTop: spacing.xs, marginBottom: spacing.lg },
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Compass from 'lucide-react-native/icons/compass';
-import Library from 'lucide-react-native/icons/library';
+import LibraryBig from 'lucide-react-native/icons/library-big';
 import { useTranslation } from 'react-i18next';
 import { DailyQuizOffer } from '@/components/quiz/DailyQuizOffer';
 import { Button } from '@/components/ui/Button';
@@ -36,7 +36,7 @@ export function TodaySection({ progress, assignment, onOpenChapter }: TodaySecti
     return (
       <PromptCard
         isTinted
-        icon={Library}
+        icon={LibraryBig}
         title={t('reading.cycle.complete')}
         message={t('reading.cycle.summary', { total: TOTAL_CHAPTER_COUNT, cycle: progress.cycle })}
       >

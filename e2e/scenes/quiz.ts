@@ -30,6 +30,7 @@ async function openExodusQuiz(preview: Preview) {
 async function openAchievements(preview: Preview) {
   await openBibleTab(preview);
   await preview.tapControl(preview.t('quiz.achievements.title'));
+  await preview.getControl(matchPrefix(preview.t('quiz.badges.firstQuiz.name'))).waitFor();
 }
 
 export const QUIZ_SCENES: Scene[] = [

@@ -44,6 +44,7 @@ export async function openBookOrder(preview: Preview) {
   await openPlanSetup(preview);
   await tapControl(matchPrefix(t('reading.plan.name.custom')));
   await tapControl(matchPrefix(t('reading.order.title')));
+  await preview.getControl(matchPrefix(`${getBookName('GEN', preview.locale)},`)).waitFor();
 }
 
 /** Looks the visible question up in the question file of `bookCode`. */

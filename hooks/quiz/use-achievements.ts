@@ -1,6 +1,7 @@
 import { useToday } from '@/contexts/app-contexts';
 import { useDatabaseQuery } from '@/hooks/use-database';
-import { countStreakDays, loadAchievements } from '@/services/quiz/achievement-service';
+import { loadAchievements } from '@/services/quiz/achievement-service';
+import { countStreakDays } from '@/services/quiz/attempt-repository';
 
 export function useAchievements() {
   const today = useToday();

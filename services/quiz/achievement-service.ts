@@ -1,4 +1,4 @@
-import { addDays, type IsoDate, toLocalDate } from '@/lib/dates/calendar';
+import { type IsoDate, toLocalDate } from '@/lib/dates/calendar';
 import {
   BADGE_CODES,
   type BadgeCode,
@@ -14,7 +14,7 @@ import { upsertRow } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 import { countChapterReads } from '@/services/reading/read-repository';
 import { getSettings } from '@/services/settings/settings-repository';
-import { countAttemptDays, getAttemptTotals, listQuizzedChapters } from './attempt-repository';
+import { countStreakDays, getAttemptTotals, listQuizzedChapters } from './attempt-repository';
 
 export interface Achievements {
   totalPoints: number;
@@ -22,25 +22,6 @@ export interface Achievements {
   quizzedChapterCount: number;
   streakDayCount: number;
   badges: BadgeStatus[];
-}
-
-/** A streak is measured in spans of these lengths, so that one of many years takes few queries. */
-const STREAK_SPAN_DAYS = [512, 64, 8, 1];
-
-/**
- * The consecutive days with a finished round, replays included. A streak that ends yesterday
- * still counts, since it can be continued until midnight.
- */
-export async function countStreakDays(sql: SqlConnection, today: IsoDate): Promise<number> {
-  const isSpanUnbroken = async (lastDate: IsoDate, spanDays: number) =>
-    (await countAttemptDays(sql, addDays(lastDate, 1 - spanDays), lastDate)) === spanDays;
-
-  const endDate = (await isSpanUnbroken(today, 1)) ? today : addDays(today, -1);
-  let dayCount = 0;
-  for (const spanDays of STREAK_SPAN_DAYS) {
-    while (await isSpanUnbroken(addDays(endDate, -dayCount), spanDays)) dayCount += spanDays;
-  }
-  return dayCount;
 }
 
 function listEarnedBadges(sql: SqlConnection): Promise<EarnedBadge[]> {

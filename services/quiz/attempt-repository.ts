@@ -38,11 +38,23 @@ export async function getAttemptTotals(sql: SqlConnection) {
   return row ?? { attemptCount: 0, totalPoints: 0 };
 }
 
-/** The number of days from `firstDate` to `lastDate`, inclusive, that have an attempt. */
-export async function countAttemptDays(sql: SqlConnection, firstDate: IsoDate, lastDate: IsoDate) {
+/**
+ * The consecutive days with a finished round, replays included. A streak that ends yesterday
+ * still counts, since it can be continued until midnight.
+ */
+export async function countStreakDays(sql: SqlConnection, today: IsoDate): Promise<number> {
+  // Walks back to the first day without an attempt, 50 days at a time where all 50 have one.
   const [row] = await sql.getRows<{ dayCount: number }>(
-    'SELECT count(DISTINCT takenDate) AS dayCount FROM quizAttempts WHERE takenDate BETWEEN ? AND ?',
-    [firstDate, lastDate]
+    `WITH RECURSIVE walk (day) AS (
+       SELECT iif(EXISTS (SELECT 1 FROM quizAttempts WHERE takenDate = ?), ?, date(?, '-1 day'))
+       UNION ALL
+       SELECT date(day, iif(
+         (SELECT count(DISTINCT takenDate) FROM quizAttempts
+          WHERE takenDate BETWEEN date(day, '-49 days') AND day) = 50, '-50 days', '-1 day'))
+       FROM walk WHERE EXISTS (SELECT 1 FROM quizAttempts WHERE takenDate = day)
+     )
+     SELECT julianday(max(day)) - julianday(min(day)) AS dayCount FROM walk`,
+    [today, today, today]
   );
   return row?.dayCount ?? 0;
 }

@@ -16,6 +16,7 @@ async function finishOnboarding(name: string, role: RegExp) {
   await typeText('Name (optional)', name);
   await tapControl('Continue');
   await tapControl(role);
+  await tapControl('Continue');
   await tapControl('Get started');
 }
 

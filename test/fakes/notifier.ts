@@ -24,8 +24,7 @@ export function createFakeNotifier() {
     },
     getPermissionStatus: async () => notifier.permissionStatus,
     async requestPermission() {
-      // Android shows no question to an app without a channel.
-      if (notifier.permissionStatus === 'undetermined' && notifier.channelName !== null) {
+      if (notifier.permissionStatus === 'undetermined') {
         notifier.permissionStatus = notifier.permissionAnswer;
       }
       return notifier.permissionStatus;

@@ -108,3 +108,14 @@ test('a granted request schedules what was waiting for the permission', async ()
   await requestPermissionOnce(device);
   expect(device.notifier.scheduled).toHaveLength(14);
 });
+
+test('the channel is prepared before the permission is requested', async () => {
+  const device = await createOnboardedDevice();
+  const channelNames: (string | null)[] = [];
+  device.notifier.requestPermission = async () => {
+    channelNames.push(device.notifier.channelName);
+    return 'denied';
+  };
+  await requestPermissionOnce(device);
+  expect(channelNames).toEqual(['Reminders']);
+});
