@@ -50,7 +50,7 @@ export function BackupContentsCard({ preview }: { preview: ImportPreview }) {
           </View>
         ))}
       </View>
-      {dateRange && (
+      {dateRange && contents.dayCount > 1 && (
         <AppText variant="caption" color="textSecondary">
           {t('backup.contents.dateRange', {
             firstDate: formatDate(dateRange.firstDate, 'fullDate'),

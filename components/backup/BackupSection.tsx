@@ -39,8 +39,7 @@ export function BackupSection() {
           title={t('backup.export.title')}
           subtitle={exportBackup.isPending ? t('backup.export.running') : lastExportText}
           trailing={exportBackup.isPending ? <BusyIndicator /> : undefined}
-          disabled={exportBackup.isPending}
-          onPress={exportBackup.mutate}
+          onPress={exportBackup.isPending ? undefined : exportBackup.mutate}
         />
         <ListRow
           icon={Download}
@@ -54,8 +53,7 @@ export function BackupSection() {
             title={t('backup.undo.title')}
             subtitle={t('backup.undo.hint', { time: formatTimestamp(status.undoableImportAt) })}
             trailing={undoImport.isPending ? <BusyIndicator /> : undefined}
-            disabled={undoImport.isPending}
-            onPress={undoImport.mutate}
+            onPress={undoImport.isPending ? undefined : undoImport.mutate}
           />
         )}
       </ListSection>

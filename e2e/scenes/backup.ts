@@ -1,6 +1,6 @@
 import { chooseFile, downloadBackup } from '@/e2e/support/backup';
 import { matchPrefix, type Preview } from '@/e2e/support/preview';
-import type { Scene } from '@/e2e/support/scene';
+import { type Scene, waitForTransitions } from '@/e2e/support/scene';
 import type { UserData } from '@/lib/backup/backup';
 import { createFileText } from '@/test/support/backup-records';
 import { openSettings } from './settings';
@@ -16,12 +16,18 @@ async function pickText(preview: Preview, text: string) {
 
 /** Exports the sample and picks that file, with `editData` applied to it. */
 async function pickOwnBackup(preview: Preview, editData?: (userData: UserData) => void) {
+  const { page, t, getControl } = preview;
   await openSettings(preview);
   const userData = JSON.parse((await downloadBackup(preview)).text);
   // The export's toast would cover the top of the sheet.
-  await preview.page.clock.fastForward(10_000);
+  await page.getByText(t('backup.export.created')).waitFor();
+  await page.clock.fastForward(10_000);
   editData?.(userData);
   await pickText(preview, JSON.stringify(userData));
+  await getControl(t('common.continue'))
+    .or(getControl(t('backup.problem.pickAnother')))
+    .waitFor();
+  await waitForTransitions(page);
 }
 
 /** Drops the last two days and changes the five before them, every second one more recently. */

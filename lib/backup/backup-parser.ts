@@ -26,7 +26,8 @@ function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new BackupError({ cause: text.startsWith('{') ? 'damaged' : 'foreign' });
+    const resemblesBackup = text.startsWith('{') || text.includes('"dayEntries"');
+    throw new BackupError({ cause: resemblesBackup ? 'damaged' : 'foreign' });
   }
 }
 

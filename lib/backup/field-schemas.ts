@@ -7,9 +7,14 @@ export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const countSchema = z.int().min(0);
 export const cycleSchema = z.int().min(1);
 
-/** Normalized to UTC with milliseconds, because timestamps are compared as strings. */
-export const timestampSchema = z.iso
-  .datetime({ offset: true })
+/**
+ * Also accepts a space for the `T` and an offset without a colon. The output is UTC with
+ * milliseconds, because timestamps are compared as strings.
+ */
+export const timestampSchema = z
+  .string()
+  .overwrite((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true }))
   .transform((value) => new Date(value).toISOString());
 
 /** A record without `updatedAt` loses every merge conflict. */
@@ -17,6 +22,15 @@ export const optionalUpdatedAtSchema = timestampSchema.default('1970-01-01T00:00
 
 export function createRangeSchema({ minimum, maximum }: IntegerRange) {
   return z.int().min(minimum).max(maximum);
+}
+
+/** A missing or null text is read as empty. */
+export function createTextSchema(maxLength: number) {
+  return z
+    .string()
+    .max(maxLength)
+    .nullish()
+    .transform((text) => text ?? '');
 }
 
 /** A missing field is read as null. */

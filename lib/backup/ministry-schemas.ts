@@ -12,6 +12,7 @@ import {
   countSchema,
   createNullableSchema,
   createRangeSchema,
+  createTextSchema,
   dateSchema,
   idSchema,
   monthSchema,
@@ -27,7 +28,7 @@ export const dayEntrySchema = z.object({
   creditMinutes: dayMinutesSchema.default(0),
   placements: createRangeSchema(PLACEMENTS_RANGE),
   studies: createRangeSchema(STUDIES_RANGE),
-  note: z.string().max(MAX_NOTE_LENGTH),
+  note: createTextSchema(MAX_NOTE_LENGTH),
   updatedAt: timestampSchema,
 });
 
@@ -37,7 +38,7 @@ export const monthlyReportSchema = z.object({
   creditCountsInFull: z.boolean().default(false),
   participatedWithoutActivity: z.boolean().default(false),
   confirmedStudies: createNullableSchema(createRangeSchema(REPORTED_STUDIES_RANGE)),
-  remarks: z.string().max(MAX_REMARKS_LENGTH).default(''),
+  remarks: createTextSchema(MAX_REMARKS_LENGTH),
   sentAt: createNullableSchema(timestampSchema),
   sentParticipated: createNullableSchema(z.boolean()),
   sentMinutes: createNullableSchema(countSchema),

@@ -7,10 +7,15 @@ import {
   ROUNDING_STEPS,
   type Settings,
 } from '@/lib/settings/settings';
-import { createNullableSchema, createRangeSchema, cycleSchema } from './field-schemas';
+import {
+  createNullableSchema,
+  createRangeSchema,
+  createTextSchema,
+  cycleSchema,
+} from './field-schemas';
 
 export const settingsSchema: z.ZodType<Settings> = z.object({
-  name: z.string().max(MAX_NAME_LENGTH),
+  name: createTextSchema(MAX_NAME_LENGTH),
   locale: createNullableSchema(z.enum(LOCALES)),
   appearance: z.enum(APPEARANCES).default('system'),
   roundingMinutes: z.literal(ROUNDING_STEPS),

@@ -3,7 +3,7 @@ import { launchApp, tapControl } from '@/test/support/app-driver';
 import { createDeviceWith } from '@/test/support/backup';
 import { readDayMinutes } from '@/test/support/seed';
 
-const PROMPT = 'Your latest records are not backed up';
+const PROMPT = 'Time for a backup';
 
 async function openSettings() {
   const device = await createDeviceWith({});

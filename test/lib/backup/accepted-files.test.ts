@@ -25,6 +25,9 @@ test.each<[string, (text: string) => string]>([
   ['no indentation', (text) => JSON.stringify(JSON.parse(text))],
   ['reversed key order', (text) => JSON.stringify(JSON.parse(text, reverseKeys))],
   ['unknown keys', (text) => text.replaceAll('{', '{"comment": "added",')],
+  ['null for empty text', (text) => text.replaceAll('""', 'null')],
+  ['a space in timestamps', (text) => text.replaceAll('T10:', ' 10:')],
+  ['offsets without a colon', (text) => text.replaceAll('.000Z', '+0000')],
   ['offsets in timestamps', (text) => text.replaceAll('10:00:00.000Z', '11:00:00+01:00')],
 ])('a file with %s reads like the original', async (_name, editText) => {
   expect(await parseText(editText(createFileText()))).toEqual(createUserData());

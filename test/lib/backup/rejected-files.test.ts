@@ -23,6 +23,7 @@ test.each([
   ['no bytes', '', 'empty'],
   ['only white space', '\uFEFF \r\n', 'empty'],
   ['half a backup', createFileText().slice(0, 900), 'damaged'],
+  ['a comment and a backup', `// copy\n${createFileText()}`, 'damaged'],
   ['CSV', 'date,minutes\n2027-01-11,150', 'foreign'],
   ['a JSON array', '[]', 'foreign'],
   ['JSON null', 'null', 'foreign'],
