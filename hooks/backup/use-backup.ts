@@ -2,10 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/contexts/app-contexts';
 import { showToast } from '@/hooks/show-toast';
 import { useDatabaseQuery, useServiceMutation } from '@/hooks/use-database';
-import { getBackupState, getUndoableImportTime } from '@/services/backup/backup-state-repository';
+import { getBackupState } from '@/services/backup/backup-state-repository';
 import { deleteAllData } from '@/services/backup/deletion-service';
 import { exportBackup } from '@/services/backup/export-service';
 import { dismissExportPrompt, isExportDue } from '@/services/backup/prompt-service';
+import { getImportUndo } from '@/services/backup/undo-repository';
 import { DATA_TOPICS } from '@/services/database/database';
 import { getTranslator, undoImportWithToast } from './import-toasts';
 
@@ -17,7 +18,7 @@ export function useBackupStatus() {
     topics: DATA_TOPICS,
     read: async (sql) => ({
       lastExportedAt: (await getBackupState(sql)).lastExportedAt,
-      undoableImportAt: await getUndoableImportTime(sql),
+      undoableImportAt: (await getImportUndo(sql))?.importedAt ?? null,
     }),
   });
 }

@@ -7,15 +7,17 @@ export const monthSchema = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/);
 export const countSchema = z.int().min(0);
 export const cycleSchema = z.int().min(1);
 
-/**
- * Also accepts a space for the `T` and an offset without a colon. The output is UTC with
- * milliseconds, because timestamps are compared as strings.
- */
-export const timestampSchema = z
+/** Also accepts a space for the `T` and an offset without a colon. */
+const anyOffsetTimestampSchema = z
   .string()
   .overwrite((value) => value.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
-  .check(z.iso.datetime({ offset: true }))
-  .transform((value) => new Date(value).toISOString());
+  .check(z.iso.datetime({ offset: true }));
+
+/** Outputs UTC with milliseconds, because timestamps are compared as strings. */
+export const timestampSchema = z.union([
+  z.iso.datetime({ precision: z.TimePrecision.Millisecond }),
+  anyOffsetTimestampSchema.transform((value) => new Date(value).toISOString()),
+]);
 
 /** A record without `updatedAt` loses every merge conflict. */
 export const optionalUpdatedAtSchema = timestampSchema.default('1970-01-01T00:00:00.000Z');

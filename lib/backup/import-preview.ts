@@ -1,9 +1,15 @@
 import type { IsoDate } from '@/lib/dates/calendar';
 import { sumBy } from '@/lib/numbers/arithmetic';
 import type { Backup, UserData } from './backup';
-import { type DayConflict, hasActivity, listDayConflicts } from './merge';
+import { type DayConflict, listDayConflicts } from './merge';
 
-export interface BackupContents {
+interface DeviceState {
+  dayEntries: UserData['dayEntries'];
+  hasActivity: boolean;
+  hasOpenTimerSession: boolean;
+}
+
+interface BackupContents {
   dayCount: number;
   /** Null without day entries. */
   dateRange: { firstDate: IsoDate; lastDate: IsoDate } | null;
@@ -42,14 +48,14 @@ function summarizeContents(userData: UserData): BackupContents {
   };
 }
 
-export function createImportPreview(device: UserData, backup: Backup): ImportPreview {
+export function createImportPreview(device: DeviceState, backup: Backup): ImportPreview {
   const fileEntries = backup.userData.dayEntries;
   const fileDates = new Set(fileEntries.map((entry) => entry.date));
   return {
     backup,
     contents: summarizeContents(backup.userData),
-    hasDeviceActivity: hasActivity(device),
-    hasOpenTimerSession: device.timerSessions.some((session) => session.committedAt === null),
+    hasDeviceActivity: device.hasActivity,
+    hasOpenTimerSession: device.hasOpenTimerSession,
     deviceOnlyDayCount: device.dayEntries.filter((entry) => !fileDates.has(entry.date)).length,
     dayConflicts: listDayConflicts(device.dayEntries, fileEntries),
   };

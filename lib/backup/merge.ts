@@ -10,21 +10,6 @@ export interface DayConflict {
   keptSide: 'device' | 'file';
 }
 
-/** Onboarding writes roles and a plan, so those are no activity. */
-const ACTIVITY_TABLES = [
-  'dayEntries',
-  'monthlyReports',
-  'timerSessions',
-  'chapterReads',
-  'quizAttempts',
-  'badges',
-  'memorialReads',
-] as const;
-
-export function hasActivity(tables: Tables): boolean {
-  return ACTIVITY_TABLES.some((table) => tables[table].length > 0);
-}
-
 /** Of two records with the same key, the device's stays unless `shouldTakeFile` returns true. */
 function uniteRecords<Name extends TableName>(
   table: Name,

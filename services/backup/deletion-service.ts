@@ -1,6 +1,7 @@
 import type { AppContext } from '@/services/app-services';
 import { DATA_TOPICS } from '@/services/database/database';
 import { updateBackupState } from './backup-state-repository';
+import { dropTableCopies } from './undo-repository';
 import { deleteUserData } from './user-data-repository';
 import { applyWidgetCommands, type BackupContext } from './widget-commands';
 
@@ -12,6 +13,7 @@ export async function deleteAllData(context: BackupContext & Pick<AppContext, 'f
   await context.filePicker.deleteSharedFiles();
   await context.database.write(DATA_TOPICS, async (sql) => {
     await deleteUserData(sql);
+    await dropTableCopies(sql);
     await sql.runStatement('DELETE FROM cachedChapters');
     await updateBackupState(sql, { lastExportedAt: null, promptDismissedAt: null });
   });

@@ -2,20 +2,22 @@ import { type Backup, MAX_FILE_BYTES } from '@/lib/backup/backup';
 import { BackupError } from '@/lib/backup/backup-error';
 import { type ProgressListener, parseBackup } from '@/lib/backup/backup-parser';
 import { createImportPreview, type ImportPreview } from '@/lib/backup/import-preview';
-import { hasActivity, mergeUserData } from '@/lib/backup/merge';
+import { mergeUserData } from '@/lib/backup/merge';
 import type { IsoTimestamp } from '@/lib/dates/calendar';
 import type { Settings } from '@/lib/settings/settings';
 import { DATA_TOPICS } from '@/services/database/database';
 import type { SqlConnection } from '@/services/database/sql-connection';
 import { getSettings } from '@/services/settings/settings-repository';
-import {
-  getBackupState,
-  getImportUndo,
-  storeImportUndo,
-  updateBackupState,
-} from './backup-state-repository';
+import { getOpenSession } from '@/services/timer/timer-repository';
+import { getBackupState, updateBackupState } from './backup-state-repository';
 import type { PickedFile } from './file-picker';
-import { readUserData, replaceUserData } from './user-data-repository';
+import {
+  createTableCopies,
+  getImportUndo,
+  restoreTableCopies,
+  storeImportUndo,
+} from './undo-repository';
+import { hasActivity, readTable, readUserData, replaceUserData } from './user-data-repository';
 import { applyWidgetCommands, type BackupContext } from './widget-commands';
 
 export const IMPORT_MODES = ['merge', 'replace'] as const;
@@ -39,7 +41,12 @@ export async function previewImport(
   });
   const backup = await parseBackup(bytes, onProgress);
   await applyWidgetCommands(context);
-  return createImportPreview(await context.database.read(readUserData), backup);
+  const device = await context.database.read(async (sql) => ({
+    dayEntries: await readTable(sql, 'dayEntries'),
+    hasActivity: await hasActivity(sql),
+    hasOpenTimerSession: (await getOpenSession(sql)) !== null,
+  }));
+  return createImportPreview(device, backup);
 }
 
 /** Records that the device holds nothing but the file that was exported at `exportedAt`. */
@@ -56,17 +63,18 @@ export async function importBackup(context: BackupContext, request: ImportReques
   const { backup, mode, onProgress } = request;
   await applyWidgetCommands(context);
   return context.database.write(DATA_TOPICS, async (sql): Promise<Settings> => {
-    const deviceData = await readUserData(sql);
+    await createTableCopies(sql);
     const { lastExportedAt } = await getBackupState(sql);
-    if (mode === 'merge' && hasActivity(deviceData)) {
-      await replaceUserData(sql, mergeUserData(deviceData, backup.userData), onProgress);
+    if (mode === 'merge' && (await hasActivity(sql))) {
+      const mergedData = mergeUserData(await readUserData(sql), backup.userData);
+      await replaceUserData(sql, mergedData, onProgress);
     } else {
       await replaceUserData(sql, backup.userData, onProgress);
       await markAsExported(sql, backup.exportedAt);
     }
     // Stored last, because each write to a user table deletes it.
     const importedAt = context.clock.getNow().toISOString();
-    await storeImportUndo(sql, { importedAt, lastExportedAt, userData: deviceData });
+    await storeImportUndo(sql, { importedAt, lastExportedAt });
     return getSettings(sql);
   });
 }
@@ -77,7 +85,7 @@ export async function undoImport(context: BackupContext): Promise<Settings | nul
   return context.database.write(DATA_TOPICS, async (sql) => {
     const undo = await getImportUndo(sql);
     if (!undo) return null;
-    await replaceUserData(sql, undo.userData);
+    await restoreTableCopies(sql);
     await updateBackupState(sql, { lastExportedAt: undo.lastExportedAt });
     return getSettings(sql);
   });

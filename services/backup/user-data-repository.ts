@@ -9,11 +9,22 @@ import {
 import { sumBy } from '@/lib/numbers/arithmetic';
 import type { SqlConnection } from '@/services/database/sql-connection';
 import { getSettings, updateSettings } from '@/services/settings/settings-repository';
+import { runBulkEdit } from './bulk-edit';
 
 /** The number of records in one INSERT. */
 const BATCH_SIZE = 2000;
 
-async function readTable<Name extends TableName>(sql: SqlConnection, table: Name) {
+/** Onboarding writes roles and a plan, so those are no activity. */
+const ACTIVITY_TABLES = TABLE_NAMES.filter(
+  (table) => table !== 'roleSettings' && table !== 'readingPlans'
+);
+
+export async function hasActivity(sql: SqlConnection): Promise<boolean> {
+  const selects = ACTIVITY_TABLES.map((table) => `SELECT 1 FROM ${table}`);
+  return (await sql.getRows(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
+}
+
+export async function readTable<Name extends TableName>(sql: SqlConnection, table: Name) {
   const { keyFields, booleanFields = [], jsonFields = [] } = TABLES[table];
   const rows = await sql.getRows<Record<string, unknown>>(
     `SELECT * FROM ${table} ORDER BY ${keyFields.join(', ')}`
@@ -34,37 +45,44 @@ export async function readUserData(sql: SqlConnection): Promise<UserData> {
 /** The records' keys name the columns. They come from a schema or a table, never from a file. */
 async function insertRecords(sql: SqlConnection, table: TableName, records: object[]) {
   const columns = Object.keys(records[0] ?? {});
+  const rows = records.map((record) => columns.map((column) => Reflect.get(record, column)));
   await sql.runStatement(
     `INSERT INTO ${table} (${columns.join(', ')})
-     SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')} FROM json_each(?)`,
-    [JSON.stringify(records)]
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows)]
   );
 }
 
-/** Returns every user table to its state after an install. Only the icon picker sets `iconId`. */
-export async function deleteUserData(sql: SqlConnection): Promise<void> {
+/** Keeps `iconId`, which has to name the icon that the system shows. */
+async function clearUserTables(sql: SqlConnection): Promise<void> {
   for (const table of TABLE_NAMES) await sql.runStatement(`DELETE FROM ${table}`);
   await sql.runStatement('REPLACE INTO settings (id, iconId) SELECT id, iconId FROM settings');
 }
 
+/** Returns every user table to its state after an install. Runs in the caller's transaction. */
+export function deleteUserData(sql: SqlConnection): Promise<void> {
+  return runBulkEdit(sql, () => clearUserTables(sql));
+}
+
 /** Runs in the caller's transaction and keeps the device's `iconId`. */
-export async function replaceUserData(
+export function replaceUserData(
   sql: SqlConnection,
   userData: UserData,
   onProgress?: (fraction: number) => void
 ): Promise<void> {
-  await deleteUserData(sql);
   const { iconId: _iconId, ...settings } = userData.settings;
-  await updateSettings(sql, settings);
-
   const recordCount = sumBy(TABLE_NAMES, (table) => userData[table].length);
-  let insertedCount = 0;
-  for (const table of TABLE_NAMES) {
-    for (let start = 0; start < userData[table].length; start += BATCH_SIZE) {
-      const batch = userData[table].slice(start, start + BATCH_SIZE);
-      await insertRecords(sql, table, batch);
-      insertedCount += batch.length;
-      onProgress?.(insertedCount / recordCount);
+  return runBulkEdit(sql, async () => {
+    await clearUserTables(sql);
+    await updateSettings(sql, settings);
+    let insertedCount = 0;
+    for (const table of TABLE_NAMES) {
+      for (let start = 0; start < userData[table].length; start += BATCH_SIZE) {
+        const batch = userData[table].slice(start, start + BATCH_SIZE);
+        await insertRecords(sql, table, batch);
+        insertedCount += batch.length;
+        onProgress?.(insertedCount / recordCount);
+      }
     }
-  }
+  });
 }

@@ -16,12 +16,18 @@ const FILE_TEXT = createFileText({
   dayEntries: [createRecord('dayEntries', { date: '2026-05-05' })],
 });
 
+/** Includes the schema, because an import drops and creates tables and triggers. */
+async function dumpDatabase(device: FakeDevice) {
+  const schema = await device.connection.getRows('SELECT sql FROM sqlite_schema ORDER BY name');
+  return { schema, tables: await dumpTables(device) };
+}
+
 /**
  * Fails the first statement of `operation`, then the second, and so on until it completes.
  * Each failure must be reported and change no table; the complete run must change one.
  */
 async function expectAtomicity(device: FakeDevice, operation: () => Promise<unknown>) {
-  const initialTables = await dumpTables(device);
+  const initialDump = await dumpDatabase(device);
   for (let failingIndex = 0; ; failingIndex += 1) {
     let statementCount = 0;
     device.connection.shouldFail = () => statementCount++ === failingIndex;
@@ -29,11 +35,11 @@ async function expectAtomicity(device: FakeDevice, operation: () => Promise<unkn
     device.connection.shouldFail = () => false;
     if (statementCount <= failingIndex) {
       expect(status).toBe('fulfilled');
-      expect(await dumpTables(device)).not.toEqual(initialTables);
+      expect(await dumpDatabase(device)).not.toEqual(initialDump);
       return;
     }
     expect({ failingIndex, status }).toEqual({ failingIndex, status: 'rejected' });
-    expect(await dumpTables(device)).toEqual(initialTables);
+    expect(await dumpDatabase(device)).toEqual(initialDump);
   }
 }
 

@@ -58,6 +58,7 @@ export async function dumpTables(device: FakeDevice, excludedTables: string[] = 
   return dump;
 }
 
-export function dumpUserTables(device: FakeDevice) {
-  return dumpTables(device, NON_USER_TABLES);
+export async function dumpUserTables(device: FakeDevice) {
+  const undoCopies = (await listTableNames(device)).filter((name) => name.startsWith('undo_'));
+  return dumpTables(device, [...NON_USER_TABLES, ...undoCopies]);
 }

@@ -29,8 +29,8 @@ END;`
 
 /**
  * Every edit of a user table raises `revision` and ends the undo of the last import.
- * `importUndo.userData` is JSON in the current column names, so a migration that changes a user
- * table must empty `importUndo`.
+ * An undo restores copies with the columns of their time, so a migration that changes a user table
+ * must empty `importUndo`.
  */
 export const BACKUP_TABLES = `
 CREATE TABLE backupState (
@@ -46,8 +46,7 @@ INSERT INTO backupState (id) VALUES (1);
 CREATE TABLE importUndo (
   id INTEGER PRIMARY KEY CHECK (id = 1),
   importedAt TEXT NOT NULL,
-  lastExportedAt TEXT,
-  userData TEXT NOT NULL
+  lastExportedAt TEXT
 ) STRICT;
 ${EDIT_TRIGGERS.join('')}
 `;
