@@ -74,11 +74,16 @@ function mergeQuizAttempts(device: Tables, file: Tables) {
   }
   const scoringAttempts = new Set(earliestAttempts.values());
   return attempts.map((attempt) =>
-    scoringAttempts.has(attempt) ? attempt : { ...attempt, isReplay: true, pointsAwarded: 0 }
+    attempt.isReplay || scoringAttempts.has(attempt)
+      ? attempt
+      : { ...attempt, isReplay: true, pointsAwarded: 0 }
   );
 }
 
-/** The merge rules of docs/backup-format.md, for a device that has activity. */
+/**
+ * The merge rules of docs/backup-format.md, for a device that has activity. A record of `device`
+ * that stays as it is keeps its identity.
+ */
 export function mergeUserData(device: UserData, file: UserData): UserData {
   return {
     settings: mergeSettings(device.settings, file.settings),

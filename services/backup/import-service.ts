@@ -2,7 +2,6 @@ import { type Backup, MAX_FILE_BYTES } from '@/lib/backup/backup';
 import { BackupError } from '@/lib/backup/backup-error';
 import { type ProgressListener, parseBackup } from '@/lib/backup/backup-parser';
 import { createImportPreview, type ImportPreview } from '@/lib/backup/import-preview';
-import { mergeUserData } from '@/lib/backup/merge';
 import type { IsoTimestamp } from '@/lib/dates/calendar';
 import type { Settings } from '@/lib/settings/settings';
 import { DATA_TOPICS } from '@/services/database/database';
@@ -17,7 +16,7 @@ import {
   restoreTableCopies,
   storeImportUndo,
 } from './undo-repository';
-import { hasActivity, readTable, readUserData, replaceUserData } from './user-data-repository';
+import { hasActivity, mergeIntoUserData, readTable, replaceUserData } from './user-data-repository';
 import { applyWidgetCommands, type BackupContext } from './widget-commands';
 
 export const IMPORT_MODES = ['merge', 'replace'] as const;
@@ -66,8 +65,7 @@ export async function importBackup(context: BackupContext, request: ImportReques
     await createTableCopies(sql);
     const { lastExportedAt } = await getBackupState(sql);
     if (mode === 'merge' && (await hasActivity(sql))) {
-      const mergedData = mergeUserData(await readUserData(sql), backup.userData);
-      await replaceUserData(sql, mergedData, onProgress);
+      await mergeIntoUserData(sql, backup.userData, onProgress);
     } else {
       await replaceUserData(sql, backup.userData, onProgress);
       await markAsExported(sql, backup.exportedAt);

@@ -1,15 +1,20 @@
 import type { UserData } from '@/lib/backup/backup';
+import { mergeUserData } from '@/lib/backup/merge';
 import {
   loadTables,
   type RecordOf,
   TABLE_NAMES,
   TABLES,
   type TableName,
+  type Tables,
 } from '@/lib/backup/tables';
 import { sumBy } from '@/lib/numbers/arithmetic';
 import type { SqlConnection } from '@/services/database/sql-connection';
 import { getSettings, updateSettings } from '@/services/settings/settings-repository';
 import { runBulkEdit } from './bulk-edit';
+
+type InsertVerb = 'INSERT' | 'REPLACE';
+type ProgressCallback = (fraction: number) => void;
 
 /** The number of records in one INSERT. */
 const BATCH_SIZE = 2000;
@@ -43,14 +48,37 @@ export async function readUserData(sql: SqlConnection): Promise<UserData> {
 }
 
 /** The records' keys name the columns. They come from a schema or a table, never from a file. */
-async function insertRecords(sql: SqlConnection, table: TableName, records: object[]) {
+async function insertRecords(
+  sql: SqlConnection,
+  verb: InsertVerb,
+  table: TableName,
+  records: object[]
+) {
   const columns = Object.keys(records[0] ?? {});
   const rows = records.map((record) => columns.map((column) => Reflect.get(record, column)));
   await sql.runStatement(
-    `INSERT INTO ${table} (${columns.join(', ')})
+    `${verb} INTO ${table} (${columns.join(', ')})
      SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
     [JSON.stringify(rows)]
   );
+}
+
+async function insertTables(
+  sql: SqlConnection,
+  verb: InsertVerb,
+  tables: Record<TableName, object[]>,
+  onProgress?: ProgressCallback
+) {
+  const recordCount = sumBy(TABLE_NAMES, (table) => tables[table].length);
+  let insertedCount = 0;
+  for (const table of TABLE_NAMES) {
+    for (let start = 0; start < tables[table].length; start += BATCH_SIZE) {
+      const batch = tables[table].slice(start, start + BATCH_SIZE);
+      await insertRecords(sql, verb, table, batch);
+      insertedCount += batch.length;
+      onProgress?.(insertedCount / recordCount);
+    }
+  }
 }
 
 /** Keeps `iconId`, which has to name the icon that the system shows. */
@@ -68,21 +96,36 @@ export function deleteUserData(sql: SqlConnection): Promise<void> {
 export function replaceUserData(
   sql: SqlConnection,
   userData: UserData,
-  onProgress?: (fraction: number) => void
+  onProgress?: ProgressCallback
 ): Promise<void> {
   const { iconId: _iconId, ...settings } = userData.settings;
-  const recordCount = sumBy(TABLE_NAMES, (table) => userData[table].length);
   return runBulkEdit(sql, async () => {
     await clearUserTables(sql);
     await updateSettings(sql, settings);
-    let insertedCount = 0;
-    for (const table of TABLE_NAMES) {
-      for (let start = 0; start < userData[table].length; start += BATCH_SIZE) {
-        const batch = userData[table].slice(start, start + BATCH_SIZE);
-        await insertRecords(sql, table, batch);
-        insertedCount += batch.length;
-        onProgress?.(insertedCount / recordCount);
-      }
-    }
+    await insertTables(sql, 'INSERT', userData, onProgress);
+  });
+}
+
+function listChangedRecords<Name extends TableName>(table: Name, stored: Tables, merged: Tables) {
+  const storedRecords = new Set<RecordOf[Name]>(stored[table]);
+  const mergedRecords: RecordOf[Name][] = merged[table];
+  return mergedRecords.filter((record) => !storedRecords.has(record));
+}
+
+/** Runs in the caller's transaction, and writes only the records that the merge adds or changes. */
+export async function mergeIntoUserData(
+  sql: SqlConnection,
+  fileData: UserData,
+  onProgress?: ProgressCallback
+): Promise<void> {
+  const storedData = await readUserData(sql);
+  const mergedData = mergeUserData(storedData, fileData);
+  const changes = await loadTables(async (table) =>
+    listChangedRecords(table, storedData, mergedData)
+  );
+  await runBulkEdit(sql, async () => {
+    await updateSettings(sql, mergedData.settings);
+    // A scoring attempt evicts the later one that it conflicts with, which returns as a replay.
+    await insertTables(sql, 'REPLACE', changes, onProgress);
   });
 }
