@@ -1,5 +1,7 @@
+import { ALL_CHAPTERS } from '@/lib/reading/books';
 import { deleteAllData } from '@/services/backup/deletion-service';
 import { undoImport } from '@/services/backup/import-service';
+import { startNewCycle } from '@/services/reading/progress-service';
 import { issueTimerCommand } from '@/services/timer/timer-command-service';
 import { commitTimerResult } from '@/services/timer/timer-result-service';
 import type { FakeDevice } from '@/test/fakes/device';
@@ -70,4 +72,10 @@ test('a timer stop from a widget is atomic', async () => {
   await expectAtomicity(device, () =>
     issueTimerCommand(device, { type: 'stop', sessionId: 'session' }, 'external')
   );
+});
+
+test('starting a new cycle is atomic', async () => {
+  const chapterReads = ALL_CHAPTERS.map((reference) => createRecord('chapterReads', reference));
+  const device = await createDeviceWith({ chapterReads });
+  await expectAtomicity(device, () => startNewCycle(device));
 });
