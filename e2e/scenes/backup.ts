@@ -45,6 +45,11 @@ async function openMergeDialog(preview: Preview) {
   await preview.tapControl(preview.t('common.continue'));
 }
 
+async function openAbout(preview: Preview) {
+  await openSettings(preview);
+  await preview.tapControl(preview.t('backup.about.title'));
+}
+
 export const BACKUP_SCENES: Scene[] = [
   { name: 'backup-section', sample: 'pioneer', prepare: scrollToBackupSection },
   {
@@ -71,7 +76,7 @@ export const BACKUP_SCENES: Scene[] = [
     },
   },
   { name: 'backup-preview', sample: '1-year', prepare: pickOwnBackup },
-  { name: 'backup-preview-extreme', sample: '10-years,extreme', prepare: pickOwnBackup },
+  { name: 'backup-preview-extreme', sample: 'extreme', prepare: pickOwnBackup },
   { name: 'backup-merge', sample: 'pioneer', prepare: openMergeDialog },
   {
     name: 'backup-replace',
@@ -116,12 +121,13 @@ export const BACKUP_SCENES: Scene[] = [
       await preview.tapControl(preview.t('backup.deletion.title'));
     },
   },
+  { name: 'backup-about', sample: 'empty', prepare: openAbout },
   {
-    name: 'backup-about',
+    name: 'backup-credits',
     sample: 'empty',
     async prepare(preview) {
-      await openSettings(preview);
-      await preview.tapControl(preview.t('backup.about.title'));
+      await openAbout(preview);
+      await preview.page.getByText(preview.t('backup.about.design.text')).scrollIntoViewIfNeeded();
     },
   },
 ];
