@@ -11,10 +11,10 @@ interface AboutItemProps {
   text: string;
 }
 
-/** A row of a `ListSection` with a paragraph under its title. */
+/** A row of a `ListSection` with a paragraph. It takes focus, so that a keyboard can scroll to it. */
 export function AboutItem({ icon, title, text }: AboutItemProps) {
   return (
-    <View style={styles.item}>
+    <View accessible tabIndex={0} style={styles.item}>
       <View style={styles.icon}>
         <Icon icon={icon} color="accentText" />
       </View>

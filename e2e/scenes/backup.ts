@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { chooseFile, downloadBackup } from '@/e2e/support/backup';
 import { matchPrefix, type Preview } from '@/e2e/support/preview';
 import { type Scene, waitForTransitions } from '@/e2e/support/scene';
@@ -110,8 +111,10 @@ export const BACKUP_SCENES: Scene[] = [
   },
   {
     name: 'backup-onboarding',
-    prepare: (preview) =>
-      chooseFile(preview, preview.t('backup.restore'), { text: createFileText() }),
+    async prepare(preview) {
+      await chooseFile(preview, preview.t('backup.restore'), { text: createFileText() });
+      await expect(preview.getControl(preview.t('backup.import.restore'))).toBeInViewport();
+    },
   },
   {
     name: 'backup-delete-all',
