@@ -1,5 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import type { Question } from '@/lib/quiz/question';
@@ -25,8 +26,13 @@ export function QuestionView(props: QuestionViewProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const stepIndexes = [...Array(questionCount).keys()];
+  const scrollRef = useRef<ScrollView>(null);
+  // The feedback takes room from this view, and on a small phone would hide the last option.
+  const revealOptions = () => {
+    if (selectedIndex !== undefined) scrollRef.current?.scrollToEnd();
+  };
   return (
-    <>
+    <ScrollView ref={scrollRef} contentContainerStyle={styles.content} onLayout={revealOptions}>
       <View aria-hidden style={styles.steps}>
         {stepIndexes.map((index) => (
           <View key={index} style={[styles.step, index <= questionIndex && styles.reachedStep]} />
@@ -57,11 +63,12 @@ export function QuestionView(props: QuestionViewProps) {
           />
         ))}
       </View>
-    </>
+    </ScrollView>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   steps: { flexDirection: 'row', gap: spacing.xs },
   step: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.control },
   reachedStep: { backgroundColor: colors.progress },

@@ -107,6 +107,7 @@ export function QuizRound({
   return (
     <Screen
       key={question.id}
+      behavior="fixed"
       header={<ScreenHeader title={title} closeIcon={X} action={pointsTag} />}
       footer={footer}
     >

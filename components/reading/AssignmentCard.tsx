@@ -13,6 +13,7 @@ import { Tag } from '@/components/ui/Tag';
 import { useLocalization } from '@/contexts/app-contexts';
 import { useStreakDayCount } from '@/hooks/quiz/use-achievements';
 import { useQuizzedChapters } from '@/hooks/quiz/use-quiz';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { type Assignment, toChapterIndexSet } from '@/lib/reading/assignment';
 import { type ChapterReference, getGlobalIndex } from '@/lib/reading/books';
 import { formatChapterRanges, groupChapterRanges } from '@/lib/reading/chapter-ranges';
@@ -28,6 +29,7 @@ const MAX_TITLE_RANGE_COUNT = 2;
 function AssignmentSummary({ assignment }: { assignment: Assignment }) {
   const { t } = useTranslation();
   const { locale } = useLocalization();
+  const isCompact = useIsCompact();
   const streakDayCount = useStreakDayCount();
   const { chapters, readCount, isComplete } = assignment;
   const fraction = readCount / chapters.length;
@@ -67,7 +69,7 @@ function AssignmentSummary({ assignment }: { assignment: Assignment }) {
               role="img"
               aria-label={t('common.labelledValue', { label: t('quiz.streak'), value: streak })}
             >
-              <Tag icon={Flame} label={streak} />
+              <Tag icon={Flame} label={isCompact ? String(streakDayCount) : streak} />
             </View>
           )}
         </View>

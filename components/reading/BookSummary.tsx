@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Tag } from '@/components/ui/Tag';
 import { layout } from '@/theme/layout';
+import { spacing } from '@/theme/tokens';
 
 interface BookSummaryProps {
   chapterCount: number;
@@ -17,7 +18,7 @@ export function BookSummary({ chapterCount, readCount, quizzedCount }: BookSumma
   const { t } = useTranslation();
   return (
     <Card style={layout.stack}>
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, { rowGap: spacing.xs }]}>
         <AppText variant="bodyMedium">
           {t('reading.book.progress', { readCount, count: chapterCount })}
         </AppText>

@@ -1,6 +1,11 @@
 import { type IsoDate, type IsoTimestamp, toLocalInstant } from '@/lib/dates/calendar';
-import { type ChapterReference, getGlobalIndex } from './books';
-import { getPlanDayNumber, listPlanChapters, type ReadingPlan } from './plan';
+import {
+  type ChapterReference,
+  getGlobalIndex,
+  listBookChapters,
+  TOTAL_CHAPTER_COUNT,
+} from './books';
+import { getPlanBookOrder, getPlanDayNumber, type ReadingPlan } from './plan';
 
 /** A read mark of the current cycle. */
 export interface ChapterRead extends ChapterReference {
@@ -31,6 +36,18 @@ function getCutoffTimestamp(plan: ReadingPlan, date: IsoDate): IsoTimestamp {
   return new Date(Math.max(dayStartMs, Date.parse(plan.savedAt))).toISOString();
 }
 
+/** The first `limit` chapters, in plan order, whose global index is not in `readIndexes`. */
+function listUnreadChapters(plan: ReadingPlan, readIndexes: Set<number>, limit: number) {
+  const chapters: ChapterReference[] = [];
+  for (const bookCode of getPlanBookOrder(plan)) {
+    for (const chapter of listBookChapters(bookCode)) {
+      if (chapters.length === limit) return chapters;
+      if (!readIndexes.has(getGlobalIndex(chapter))) chapters.push(chapter);
+    }
+  }
+  return chapters;
+}
+
 /** The chapters to read on `date`. Null without a plan and in free mode. */
 export function getAssignment(
   plan: ReadingPlan | null,
@@ -42,13 +59,11 @@ export function getAssignment(
   const cutoff = getCutoffTimestamp(plan, date);
   const earlierIndexes = toChapterIndexSet(reads.filter((read) => read.readAt < cutoff));
   const laterIndexes = toChapterIndexSet(reads.filter((read) => read.readAt >= cutoff));
-  const unreadChapters = listPlanChapters(plan).filter(
-    (chapter) => !earlierIndexes.has(getGlobalIndex(chapter))
-  );
 
   const dayNumber = getPlanDayNumber(plan, date);
   const remainingDayCount = Math.max(1, plan.lengthDays - dayNumber + 1);
-  const chapters = unreadChapters.slice(0, Math.ceil(unreadChapters.length / remainingDayCount));
+  const chapterCount = Math.ceil((TOTAL_CHAPTER_COUNT - earlierIndexes.size) / remainingDayCount);
+  const chapters = listUnreadChapters(plan, earlierIndexes, chapterCount);
   const readCount = chapters.filter((chapter) => laterIndexes.has(getGlobalIndex(chapter))).length;
 
   return {

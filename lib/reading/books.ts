@@ -51,12 +51,9 @@ export function isSameChapter(first: ChapterReference, second: ChapterReference)
   return first.bookCode === second.bookCode && first.chapter === second.chapter;
 }
 
-export function listBookChapters(bookCode: BookCode): ChapterReference[] {
-  const { chapterCount } = getBook(bookCode);
-  return Array.from({ length: chapterCount }, (_, index) => ({ bookCode, chapter: index + 1 }));
-}
-
-export const ALL_CHAPTERS: readonly ChapterReference[] = BOOK_CODES.flatMap(listBookChapters);
+export const ALL_CHAPTERS: readonly ChapterReference[] = BOOKS.flatMap(({ code, chapterCount }) =>
+  Array.from({ length: chapterCount }, (_, index) => ({ bookCode: code, chapter: index + 1 }))
+);
 export const TOTAL_CHAPTER_COUNT = ALL_CHAPTERS.length;
 
 const CHAPTER_OFFSETS = new Map<BookCode, number>();
@@ -69,6 +66,11 @@ export function getGlobalIndex({ bookCode, chapter }: ChapterReference): number 
   const offset = CHAPTER_OFFSETS.get(bookCode);
   if (offset === undefined) throw new RangeError(`Unknown bookCode: ${bookCode}`);
   return offset + chapter;
+}
+
+export function listBookChapters(bookCode: BookCode): ChapterReference[] {
+  const offset = getGlobalIndex({ bookCode, chapter: 1 }) - 1;
+  return ALL_CHAPTERS.slice(offset, offset + getBook(bookCode).chapterCount);
 }
 
 /** Null when `globalIndex` is outside 1–1189. */

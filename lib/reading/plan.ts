@@ -5,15 +5,7 @@ import {
   type IsoTimestamp,
   toLocalDate,
 } from '@/lib/dates/calendar';
-import {
-  BOOK_CODES,
-  type BookCode,
-  type ChapterReference,
-  GREEK_BOOKS,
-  HEBREW_BOOKS,
-  listBookChapters,
-  TOTAL_CHAPTER_COUNT,
-} from './books';
+import { BOOK_CODES, type BookCode, GREEK_BOOKS, HEBREW_BOOKS, TOTAL_CHAPTER_COUNT } from './books';
 
 export const PLAN_TYPES = ['continuous', 'ntFirst', 'custom', 'free'] as const;
 export type PlanType = (typeof PLAN_TYPES)[number];
@@ -58,10 +50,6 @@ export function getPlanBookOrder({ type, bookOrder }: PlanOrder): readonly BookC
   if (type === 'ntFirst') return [...GREEK_BOOKS, ...HEBREW_BOOKS].map((book) => book.code);
   if (type === 'custom') return [...new Set([...bookOrder, ...BOOK_CODES])];
   return BOOK_CODES;
-}
-
-export function listPlanChapters(plan: PlanOrder): ChapterReference[] {
-  return getPlanBookOrder(plan).flatMap(listBookChapters);
 }
 
 /** The plan's last day, inclusive. */
