@@ -62,8 +62,8 @@ test('a book that is dragged to the top is read first', async ({ page }) => {
   const preview = await openPreview(page, { sample: 'empty' });
   await openBookOrder(preview);
   await waitForTransitions(page);
-  const source = await preview.getControl('Leviticus, position 3').boundingBox();
-  const target = await preview.getControl('Genesis, position 1').boundingBox();
+  const source = await preview.getControl('Position 3: Leviticus').boundingBox();
+  const target = await preview.getControl('Position 1: Genesis').boundingBox();
   if (!source || !target) throw new Error('the source or target row has no bounding box');
 
   const handleX = source.x + source.width + 26;
@@ -74,7 +74,7 @@ test('a book that is dragged to the top is read first', async ({ page }) => {
   await waitForTransitions(page);
   await page.mouse.up();
 
-  await expect(preview.getControl('Leviticus, position 1')).toBeVisible();
+  await expect(preview.getControl('Position 1: Leviticus')).toBeVisible();
   await preview.tapControl('Done');
   await preview.tapControl('Save');
   await expect(page.getByRole('heading', { name: 'Leviticus 1–4' })).toBeVisible();

@@ -58,5 +58,6 @@ export function MemorialDaySection({ day, readPassageIds }: MemorialDaySectionPr
 
 const styles = StyleSheet.create({
   heading: { flexWrap: 'wrap', marginTop: spacing.sm },
-  part: { minHeight: sizes.touchTarget, gap: 15, paddingLeft: 3 },
+  // Centres the icon over the checkboxes below, and aligns the label with their text.
+  part: { minHeight: sizes.touchTarget, gap: 15, paddingLeft: 3, paddingVertical: spacing.sm },
 });

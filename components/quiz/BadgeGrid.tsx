@@ -24,7 +24,7 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }) {
   const openBadge = detailSheet.value;
 
   const formatDetail = ({ isEarned, earnedAt, progress }: BadgeStatus) => {
-    if (!isEarned) return t('quiz.badge.progress', { ...progress });
+    if (!isEarned) return t('reading.fraction', { ...progress });
     if (!earnedAt) return t('quiz.badge.earned');
     const date = toLocalDate(earnedAt);
     return `${formatDate(date, 'shortDayMonth')} ${date.slice(0, 4)}`;
@@ -40,10 +40,14 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }) {
       {badges.map((badge) => {
         const { code, isEarned, progress } = badge;
         const name = t(`quiz.badges.${code}.name`);
+        const detail = formatDetail(badge);
         return (
           <Card
             key={code}
-            aria-label={t('common.labelledValue', { label: name, value: formatStatus(badge) })}
+            aria-label={t(isEarned ? 'quiz.badge.earnedLabel' : 'quiz.badge.lockedLabel', {
+              name,
+              detail,
+            })}
             onPress={() => detailSheet.open(badge)}
             style={[styles.tile, { width: tileWidth }]}
           >
@@ -55,7 +59,7 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }) {
                 {name}
               </AppText>
               <AppText variant="caption" color="textSecondary" align="center">
-                {formatDetail(badge)}
+                {detail}
               </AppText>
             </View>
             {!isEarned && (

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import type { Question } from '@/lib/quiz/question';
@@ -26,7 +26,7 @@ export function QuestionView(props: QuestionViewProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const stepIndexes = [...Array(questionCount).keys()];
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollViewInstance>(null);
   // The feedback takes room from this view, and on a small phone would hide the last option.
   const revealOptions = () => {
     if (selectedIndex !== undefined) scrollRef.current?.scrollToEnd();

@@ -56,7 +56,7 @@ const BookTile = memo(function BookTile({ book, readCount, width }: BookTileProp
       </AppText>
       <View style={[layout.spreadRow, styles.count]}>
         <AppText variant="caption" color="textSecondary">
-          {readCount} / {book.chapterCount}
+          {t('reading.fraction', { current: readCount, target: book.chapterCount })}
         </AppText>
         {isComplete && <Icon icon={Check} color="accentText" size={14} strokeWidth={2.25} />}
       </View>
@@ -113,5 +113,5 @@ export function BookGrid({ reads, suggestedDivision }: BookGridProps) {
 const styles = StyleSheet.create({
   tile: { padding: 10, borderRadius: radii.control },
   name: { flexGrow: 1, fontSize: 13 },
-  count: { marginBottom: spacing.sm },
+  count: { columnGap: 0, marginBottom: spacing.sm },
 });

@@ -40,7 +40,7 @@ export function ChapterRangeList({ chapters, reads }: ChapterRangeListProps) {
             <Divider />
             <ListRow
               title={title}
-              value={`${readCount} / ${count}`}
+              value={t('reading.fraction', { current: readCount, target: count })}
               aria-label={t('common.labelledValue', { label: title, value })}
               onPress={() => navigation.navigate('Book', { bookCode: range.bookCode })}
             />

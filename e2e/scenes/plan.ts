@@ -31,7 +31,12 @@ export const PLAN_SCENES: Scene[] = [
     sample: 'empty',
     async prepare(preview) {
       await openBookOrder(preview);
-      await preview.tapControl(matchPrefix(`${getBookName('EXO', preview.locale)},`));
+      await preview.tapControl(
+        preview.t('reading.order.position', {
+          name: getBookName('EXO', preview.locale),
+          position: 2,
+        })
+      );
     },
   },
   { name: 'reminder-time', sample: 'reminders', prepare: openReminderTime },

@@ -6,7 +6,7 @@ import {
   openBook,
   playRound,
 } from '@/e2e/support/bible';
-import { matchPrefix, type Preview } from '@/e2e/support/preview';
+import type { Preview } from '@/e2e/support/preview';
 import type { Scene } from '@/e2e/support/scene';
 
 /** Continues on the first question of the daily quiz, which starts with Exodus 3. */
@@ -30,7 +30,7 @@ async function openExodusQuiz(preview: Preview) {
 async function openAchievements(preview: Preview) {
   await openBibleTab(preview);
   await preview.tapControl(preview.t('quiz.achievements.title'));
-  await preview.getControl(matchPrefix(preview.t('quiz.badges.firstQuiz.name'))).waitFor();
+  await preview.getControl(new RegExp(preview.t('quiz.badges.firstQuiz.name'))).waitFor();
 }
 
 export const QUIZ_SCENES: Scene[] = [
@@ -64,7 +64,7 @@ export const QUIZ_SCENES: Scene[] = [
     sample: 'bible-reading',
     async prepare(preview) {
       await openAchievements(preview);
-      await preview.tapControl(matchPrefix(preview.t('quiz.badges.firstQuiz.name')));
+      await preview.tapControl(new RegExp(preview.t('quiz.badges.firstQuiz.name')));
     },
   },
 ];

@@ -6,8 +6,9 @@ import {
   openChapterSheet,
   openReader,
 } from '@/e2e/support/bible';
-import type { Preview } from '@/e2e/support/preview';
+import { matchPrefix, type Preview } from '@/e2e/support/preview';
 import type { Scene } from '@/e2e/support/scene';
+import { getBookName } from '@/lib/reading/books';
 
 const sample = 'bible-reading';
 
@@ -59,7 +60,9 @@ export const READING_SCENES: Scene[] = [
     sample: 'bible-one-unread',
     async prepare(preview) {
       await openBibleTab(preview);
-      await preview.page.getByText('3 / 3').first().scrollIntoViewIfNeeded();
+      await preview
+        .getControl(matchPrefix(getBookName('TIT', preview.locale)))
+        .scrollIntoViewIfNeeded();
     },
   },
   { name: 'bible-book', sample, prepare: (preview) => openBook(preview, 'EXO') },

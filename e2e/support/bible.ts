@@ -44,7 +44,11 @@ export async function openBookOrder(preview: Preview) {
   await openPlanSetup(preview);
   await tapControl(matchPrefix(t('reading.plan.name.custom')));
   await tapControl(matchPrefix(t('reading.order.title')));
-  await preview.getControl(matchPrefix(`${getBookName('GEN', preview.locale)},`)).waitFor();
+  await preview
+    .getControl(
+      t('reading.order.position', { name: getBookName('GEN', preview.locale), position: 1 })
+    )
+    .waitFor();
 }
 
 /** Looks the visible question up in the question file of `bookCode`. */

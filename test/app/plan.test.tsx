@@ -71,7 +71,7 @@ test('leaving a changed plan asks first', async () => {
 test('a screen reader action moves a book', async () => {
   await openPlanSetup();
   await openBookOrder();
-  await performAccessibilityAction('Exodus, position 2', 'up');
+  await performAccessibilityAction('Position 2: Exodus', 'up');
   await tapControl('Back');
   await tapControl('Save');
   expect(screen.getByText('Exodus 1–4')).toBeOnTheScreen();
@@ -80,7 +80,7 @@ test('a screen reader action moves a book', async () => {
 test('onboarding saves a plan in the order that was chosen by tapping', async () => {
   await reachPlanStep();
   await openBookOrder();
-  await tapControl('Ruth, position 8');
+  await tapControl('Position 8: Ruth');
   await tapControl('Move to the start');
   await tapControl('Done');
   await tapControl('Get started');

@@ -249,7 +249,7 @@ test('Achievements shows earned badges with their date and locked ones with thei
   await seedRound(device, 'GEN', 1, 3);
   await launchBibleTab(device);
   await tapControl('Achievements');
-  expect(await findControl('First quiz: Earned on 14 January 2027')).toBeOnTheScreen();
-  expect(await findControl('100 points: Locked, 30 of 100')).toBeOnTheScreen();
+  expect(await findControl('Earned: First quiz, 14 Jan 2027')).toBeOnTheScreen();
+  expect(await findControl('Locked: 100 points, 30 of 100')).toBeOnTheScreen();
   expect(screen.getByLabelText('Chapters quizzed: 1')).toBeOnTheScreen();
 });

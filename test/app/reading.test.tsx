@@ -156,7 +156,7 @@ describe('the end of a cycle', () => {
     await tapControl('Achievements');
     expect(screen.getByLabelText('Reading cycle: 2')).toBeOnTheScreen();
     expect(screen.getByLabelText('Points: 30')).toBeOnTheScreen();
-    expect(await findControl('Whole Bible: Earned on 13 January 2028')).toBeOnTheScreen();
+    expect(await findControl('Earned: Whole Bible, 13 Jan 2028')).toBeOnTheScreen();
   });
 
   test('a declined offer stays available', async () => {
