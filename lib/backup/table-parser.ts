@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import { BackupError, type RecordLocation } from './backup-error';
 import { getRecordKey, type RecordOf, TABLES, type TableName } from './tables';
 
@@ -59,7 +59,8 @@ export async function parseTable<Name extends TableName>(
   rawRecords: unknown[],
   onBatchParsed: (batchSize: number) => void | Promise<void>
 ): Promise<RecordOf[Name][]> {
-  const { schema, getExclusiveKey } = TABLES[table];
+  const { getExclusiveKey } = TABLES[table];
+  const schema = z.compile(TABLES[table].schema);
   const addPrimaryKey = createUniqueIndex('duplicateRecord');
   const addExclusiveKey = createUniqueIndex('conflictingRecord');
   const records: RecordOf[Name][] = [];
