@@ -1,7 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import Sunset from 'lucide-react-native/icons/sunset';
 import { useTranslation } from 'react-i18next';
-import { MemorialDaySection } from '@/components/memorial/MemorialDaySection';
+import { MemorialDayList } from '@/components/memorial/MemorialDayList';
 import { PromptCard } from '@/components/reading/PromptCard';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -32,9 +32,7 @@ export function MemorialScreen() {
             >
               <ProgressBar fraction={readPassageIds.length / total} trackColor="surface" />
             </PromptCard>
-            {days.map((day) => (
-              <MemorialDaySection key={day.date} day={day} readPassageIds={readPassageIds} />
-            ))}
+            <MemorialDayList days={days} readPassageIds={readPassageIds} />
           </>
         )}
       </QueryContent>

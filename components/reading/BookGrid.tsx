@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLocalization } from '@/contexts/app-contexts';
+import { useStagedItems } from '@/hooks/reading/use-staged-items';
 import {
   type Book,
   type ChapterReference,
@@ -22,6 +23,7 @@ import { layout } from '@/theme/layout';
 import { radii, spacing } from '@/theme/tokens';
 import { TileGrid, useTileWidth } from './TileGrid';
 
+const INITIAL_TILE_COUNT = 12;
 const DIVISION_NAMES = ['hebrew', 'greek'] as const;
 type DivisionName = (typeof DIVISION_NAMES)[number];
 
@@ -76,6 +78,7 @@ export function BookGrid({ reads, suggestedDivision }: BookGridProps) {
   const [pickedDivision, setPickedDivision] = useState<DivisionName>();
   const division = pickedDivision ?? suggestedDivision;
   const { books, minTileWidth } = DIVISIONS[division];
+  const visibleBooks = useStagedItems(books, INITIAL_TILE_COUNT);
   const tileWidth = useTileWidth(minTileWidth);
   const readCounts = countChaptersByBook(reads);
   return (
@@ -97,7 +100,7 @@ export function BookGrid({ reads, suggestedDivision }: BookGridProps) {
         onSelect={setPickedDivision}
       />
       <TileGrid>
-        {books.map((book) => (
+        {visibleBooks.map((book) => (
           <BookTile
             key={book.code}
             book={book}

@@ -1,7 +1,7 @@
-import { useDeferredValue } from 'react';
 import { useLocalization, useToday } from '@/contexts/app-contexts';
 import { useStartChapterQuiz } from '@/hooks/quiz/use-quiz';
 import { useMarkChapters } from '@/hooks/reading/use-reading-progress';
+import { useStagedItems } from '@/hooks/reading/use-staged-items';
 import { getAssignment, toChapterIndexSet } from '@/lib/reading/assignment';
 import {
   type BookCode,
@@ -15,8 +15,7 @@ import { ChapterTile, type TapMode } from './ChapterTile';
 import { TileGrid, useTileWidth } from './TileGrid';
 
 const MIN_TILE_WIDTH = 56;
-/** Fills a phone's screen. The rest of a long book follows in a background render. */
-const FIRST_RENDER_TILE_COUNT = 50;
+const INITIAL_TILE_COUNT = 40;
 
 interface ChapterGridProps {
   bookCode: BookCode;
@@ -33,7 +32,7 @@ export function ChapterGrid(props: ChapterGridProps) {
   const markChapters = useMarkChapters();
   const startQuiz = useStartChapterQuiz();
   const tileWidth = useTileWidth(MIN_TILE_WIDTH, 1.25);
-  const tileCount = useDeferredValue(Infinity, FIRST_RENDER_TILE_COUNT);
+  const chapters = useStagedItems(listBookChapters(bookCode), INITIAL_TILE_COUNT);
 
   const readIndexes = toChapterIndexSet(progress.reads);
   const quizzedIndexes = toChapterIndexSet(quizzedChapters);
@@ -48,25 +47,23 @@ export function ChapterGrid(props: ChapterGridProps) {
 
   return (
     <TileGrid>
-      {listBookChapters(bookCode)
-        .slice(0, tileCount)
-        .map((reference) => {
-          const index = getGlobalIndex(reference);
-          return (
-            <ChapterTile
-              key={index}
-              {...reference}
-              width={tileWidth}
-              tapMode={tapMode}
-              isRead={readIndexes.has(index)}
-              isQuizzed={quizzedIndexes.has(index)}
-              isAssignedToday={assignedIndexes.has(index)}
-              onToggle={toggleChapter}
-              onOpen={onOpen}
-              onQuiz={startQuiz}
-            />
-          );
-        })}
+      {chapters.map((reference) => {
+        const index = getGlobalIndex(reference);
+        return (
+          <ChapterTile
+            key={index}
+            {...reference}
+            width={tileWidth}
+            tapMode={tapMode}
+            isRead={readIndexes.has(index)}
+            isQuizzed={quizzedIndexes.has(index)}
+            isAssignedToday={assignedIndexes.has(index)}
+            onToggle={toggleChapter}
+            onOpen={onOpen}
+            onQuiz={startQuiz}
+          />
+        );
+      })}
     </TileGrid>
   );
 }

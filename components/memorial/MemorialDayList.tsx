@@ -7,11 +7,13 @@ import { Icon } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/ListSection';
 import { Tag } from '@/components/ui/Tag';
 import { useLocalization, useToday } from '@/contexts/app-contexts';
+import { useStagedItems } from '@/hooks/reading/use-staged-items';
 import type { MemorialDay } from '@/lib/memorial/schedule';
 import { layout } from '@/theme/layout';
 import { sizes, spacing } from '@/theme/tokens';
 import { PassageRow } from './PassageRow';
 
+const INITIAL_DAY_COUNT = 3;
 const PART_ICONS = { sunrise: Sunrise, sunset: Sunset };
 
 interface MemorialDaySectionProps {
@@ -19,7 +21,7 @@ interface MemorialDaySectionProps {
   readPassageIds: readonly string[];
 }
 
-export function MemorialDaySection({ day, readPassageIds }: MemorialDaySectionProps) {
+function MemorialDaySection({ day, readPassageIds }: MemorialDaySectionProps) {
   const { t } = useTranslation();
   const { formatDateTitle } = useLocalization();
   const today = useToday();
@@ -54,6 +56,18 @@ export function MemorialDaySection({ day, readPassageIds }: MemorialDaySectionPr
       ))}
     </View>
   );
+}
+
+interface MemorialDayListProps {
+  days: readonly MemorialDay[];
+  readPassageIds: readonly string[];
+}
+
+export function MemorialDayList({ days, readPassageIds }: MemorialDayListProps) {
+  const visibleDays = useStagedItems(days, INITIAL_DAY_COUNT);
+  return visibleDays.map((day) => (
+    <MemorialDaySection key={day.date} day={day} readPassageIds={readPassageIds} />
+  ));
 }
 
 const styles = StyleSheet.create({
