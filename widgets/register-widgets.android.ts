@@ -2,7 +2,7 @@ import { registerWidgetTaskHandler } from 'react-native-android-widget';
 import notifee, { type Event, EventType } from 'react-native-notify-kit';
 import { resolveLocale } from '@/lib/settings/locale';
 import type { TimerAction } from '@/lib/timer/timer-command';
-import { parseTimerAction } from '@/lib/widgets/timer-controls';
+import { parseTimerAction } from '@/lib/widgets/timer-action';
 import { getI18n } from '@/locales/i18n';
 import type { AppServices } from '@/services/app-services';
 import { syncNotifications } from '@/services/notifications/notification-service';

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTimerCommand } from '@/hooks/timer/use-timer';
 import { useIsCompact } from '@/hooks/use-is-compact';
-import type { TimerAction } from '@/lib/timer/timer-command';
+import { listTimerActions, type TimerAction } from '@/lib/timer/timer-command';
 import type { TimerSession } from '@/lib/timer/timer-session';
 import { spacing } from '@/theme/tokens';
 
@@ -19,21 +19,13 @@ export const ACTION_ICONS: Record<TimerAction['type'], LucideIcon> = {
   stop: Square,
 };
 
-function listActions(session: TimerSession | null): TimerAction[] {
-  if (!session) return [{ type: 'start' }];
-  return [
-    { type: 'stop', sessionId: session.id },
-    { type: session.state === 'running' ? 'pause' : 'resume', sessionId: session.id },
-  ];
-}
-
 export function TimerControls({ session }: { session: TimerSession | null }) {
   const { t } = useTranslation();
   const timerCommand = useTimerCommand();
   const isCompact = useIsCompact();
   return (
     <View style={[styles.controls, !isCompact && styles.spacious]}>
-      {listActions(session).map((action) => (
+      {listTimerActions(session).map((action) => (
         <View key={action.type === 'stop' ? 'stop' : 'main'} style={styles.control}>
           <IconButton
             icon={ACTION_ICONS[action.type]}

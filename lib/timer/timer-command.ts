@@ -25,6 +25,15 @@ export type TimerAction = { type: 'start' } | Pick<SessionCommand, 'type' | 'ses
 /** `external` is a widget, the live activity or the timer notification. */
 export type CommandSource = 'app' | 'external';
 
+/** The buttons that a running or paused `session` allows, or Start if there is none. */
+export function listTimerActions(session: TimerSession | null): TimerAction[] {
+  if (!session) return [{ type: 'start' }];
+  return [
+    { type: 'stop', sessionId: session.id },
+    { type: session.state === 'running' ? 'pause' : 'resume', sessionId: session.id },
+  ];
+}
+
 export function createTimerCommand(action: TimerAction, id: string, now: Date): TimerCommand {
   const issuedAt = now.toISOString();
   if (action.type === 'start') {

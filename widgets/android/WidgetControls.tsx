@@ -2,7 +2,7 @@
 
 import { FlexWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 import type { TimerAction } from '@/lib/timer/timer-command';
-import { listTimerActions } from '@/lib/widgets/timer-controls';
+import { listTimerActions } from '@/lib/timer/timer-command';
 import { fontFamilies, sizes, spacing } from '@/theme/tokens';
 import { drawControlIcon } from './widget-graphics';
 import type { TimerWidgetProps, WidgetStyle } from './widget-style';

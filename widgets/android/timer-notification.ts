@@ -5,7 +5,7 @@ import notifee, {
 } from 'react-native-notify-kit';
 import appConfig from '@/app.json';
 import { formatElapsedTime } from '@/lib/dates/duration';
-import { listTimerActions } from '@/lib/widgets/timer-controls';
+import { listTimerActions } from '@/lib/timer/timer-command';
 import type { WidgetState } from '@/lib/widgets/widget-state';
 import { THEMES } from '@/theme/tokens';
 
