@@ -1,10 +1,5 @@
 import { type IsoDate, type IsoTimestamp, toLocalInstant } from '@/lib/dates/calendar';
-import {
-  type ChapterReference,
-  getGlobalIndex,
-  listBookChapters,
-  TOTAL_CHAPTER_COUNT,
-} from './books';
+import { type ChapterReference, getGlobalIndex, listBookChapters } from './books';
 import { getPlanBookOrder, getPlanDayNumber, type ReadingPlan } from './plan';
 
 /** A read mark of the current cycle. */
@@ -30,22 +25,56 @@ export function toChapterIndexSet(chapters: readonly ChapterReference[]): Set<nu
   return new Set(chapters.map(getGlobalIndex));
 }
 
-/** Marks from this instant on tick the list of `date` without changing it. */
+interface PlanEntry {
+  reference: ChapterReference;
+  /** Null while the chapter is unread. */
+  readAt: IsoTimestamp | null;
+}
+
+/** Every chapter, in plan order. */
+function listPlanEntries(plan: ReadingPlan, reads: readonly ChapterRead[]): PlanEntry[] {
+  const readAtByIndex = new Map(reads.map((read) => [getGlobalIndex(read), read.readAt]));
+  return getPlanBookOrder(plan)
+    .flatMap(listBookChapters)
+    .map((reference) => ({
+      reference,
+      readAt: readAtByIndex.get(getGlobalIndex(reference)) ?? null,
+    }));
+}
+
+/** A mark from this instant on counts toward the assignment of `date` and does not change it. */
 function getCutoffTimestamp(plan: ReadingPlan, date: IsoDate): IsoTimestamp {
   const dayStartMs = toLocalInstant(date).getTime();
   return new Date(Math.max(dayStartMs, Date.parse(plan.savedAt))).toISOString();
 }
 
-/** The first `limit` chapters, in plan order, whose global index is not in `readIndexes`. */
-function listUnreadChapters(plan: ReadingPlan, readIndexes: Set<number>, limit: number) {
-  const chapters: ChapterReference[] = [];
-  for (const bookCode of getPlanBookOrder(plan)) {
-    for (const chapter of listBookChapters(bookCode)) {
-      if (chapters.length === limit) return chapters;
-      if (!readIndexes.has(getGlobalIndex(chapter))) chapters.push(chapter);
-    }
-  }
-  return chapters;
+function assignChapters(plan: ReadingPlan, entries: PlanEntry[], date: IsoDate): Assignment {
+  const cutoff = getCutoffTimestamp(plan, date);
+  const remainingEntries = entries.filter(({ readAt }) => readAt === null || readAt >= cutoff);
+
+  const dayNumber = getPlanDayNumber(plan, date);
+  const remainingDayCount = Math.max(1, plan.lengthDays - dayNumber + 1);
+  const chapterCount = Math.ceil(remainingEntries.length / remainingDayCount);
+  const assignedEntries = remainingEntries.slice(0, chapterCount);
+  const readCount = assignedEntries.filter(({ readAt }) => readAt !== null).length;
+
+  return {
+    chapters: assignedEntries.map(({ reference }) => reference),
+    readCount,
+    isComplete: readCount === chapterCount,
+    dayNumber,
+    isOverdue: dayNumber > plan.lengthDays && chapterCount > 0,
+  };
+}
+
+/** `getAssignment` for several dates. It matches `reads` to the plan's chapters only once. */
+export function createAssignmentLookup(
+  plan: ReadingPlan | null,
+  reads: readonly ChapterRead[]
+): (date: IsoDate) => Assignment | null {
+  if (plan === null || plan.type === 'free') return () => null;
+  const entries = listPlanEntries(plan, reads);
+  return (date) => assignChapters(plan, entries, date);
 }
 
 /** The chapters to read on `date`. Null without a plan and in free mode. */
@@ -54,23 +83,5 @@ export function getAssignment(
   reads: readonly ChapterRead[],
   date: IsoDate
 ): Assignment | null {
-  if (plan === null || plan.type === 'free') return null;
-
-  const cutoff = getCutoffTimestamp(plan, date);
-  const earlierIndexes = toChapterIndexSet(reads.filter((read) => read.readAt < cutoff));
-  const laterIndexes = toChapterIndexSet(reads.filter((read) => read.readAt >= cutoff));
-
-  const dayNumber = getPlanDayNumber(plan, date);
-  const remainingDayCount = Math.max(1, plan.lengthDays - dayNumber + 1);
-  const chapterCount = Math.ceil((TOTAL_CHAPTER_COUNT - earlierIndexes.size) / remainingDayCount);
-  const chapters = listUnreadChapters(plan, earlierIndexes, chapterCount);
-  const readCount = chapters.filter((chapter) => laterIndexes.has(getGlobalIndex(chapter))).length;
-
-  return {
-    chapters,
-    readCount,
-    isComplete: readCount === chapters.length,
-    dayNumber,
-    isOverdue: dayNumber > plan.lengthDays && chapters.length > 0,
-  };
+  return createAssignmentLookup(plan, reads)(date);
 }

@@ -5,7 +5,7 @@ import {
   toLocalDate,
   toLocalInstant,
 } from '@/lib/dates/calendar';
-import { type ChapterRead, getAssignment } from './assignment';
+import { type ChapterRead, createAssignmentLookup } from './assignment';
 import type { ChapterReference } from './books';
 import type { ReadingPlan } from './plan';
 
@@ -34,9 +34,10 @@ export function listReadingReminders(input: ReminderInput): ReadingReminder[] {
   const { plan, reads, reminderTime, now } = input;
   const today = toLocalDate(now);
   const firstDate = toLocalInstant(today, reminderTime) > now ? today : addDays(today, 1);
+  const getAssignment = createAssignmentLookup(plan, reads);
 
   return listDates(firstDate, REMINDER_DAY_COUNT).flatMap((date) => {
-    const assignment = getAssignment(plan, reads, date);
+    const assignment = getAssignment(date);
     if (assignment?.isComplete) return [];
     const triggerAt = toLocalInstant(date, reminderTime);
     return [{ date, triggerAt, chapters: assignment?.chapters ?? [] }];

@@ -9,6 +9,7 @@ import {
   type Tables,
 } from '@/lib/backup/tables';
 import { sumBy } from '@/lib/numbers/arithmetic';
+import { getRowsInBulk } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 import { getSettings, updateSettings } from '@/services/settings/settings-repository';
 import { runBulkEdit } from './bulk-edit';
@@ -29,22 +30,20 @@ export async function hasActivity(sql: SqlConnection): Promise<boolean> {
   return (await sql.getRows(`${selects.join(' UNION ALL ')} LIMIT 1`)).length > 0;
 }
 
-/** One JSON text crosses from SQLite several times faster than an object for each row. */
-async function selectRowsAsJson(sql: SqlConnection, table: TableName) {
+async function selectRows(sql: SqlConnection, table: TableName) {
   const columns = await sql.getRows<{ name: string }>('SELECT name FROM pragma_table_info(?)', [
     table,
   ]);
-  const members = columns.map(({ name }) => `'${name}', ${name}`);
-  const [result] = await sql.getRows<{ json: string }>(
-    `SELECT json_group_array(json_object(${members.join(', ')})) AS json
-     FROM (SELECT * FROM ${table} ORDER BY ${TABLES[table].keyFields.join(', ')})`
+  return getRowsInBulk<Record<string, unknown>>(
+    sql,
+    columns.map(({ name }) => name),
+    `SELECT * FROM ${table} ORDER BY ${TABLES[table].keyFields.join(', ')}`
   );
-  return result?.json ?? '[]';
 }
 
 export async function readTable<Name extends TableName>(sql: SqlConnection, table: Name) {
   const { booleanFields = [], jsonFields = [] } = TABLES[table];
-  const rows: Record<string, unknown>[] = JSON.parse(await selectRowsAsJson(sql, table));
+  const rows = await selectRows(sql, table);
   for (const row of rows) {
     for (const field of booleanFields) row[field] = row[field] === null ? null : row[field] === 1;
     for (const field of jsonFields) row[field] = JSON.parse(String(row[field]));

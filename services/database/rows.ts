@@ -33,3 +33,21 @@ export async function upsertRow<Value extends Columns<Value>>(
     values
   );
 }
+
+/**
+ * Returns `columns` of the rows that `query` selects. For many rows, one JSON text crosses from
+ * SQLite several times faster than an object for each row.
+ */
+export async function getRowsInBulk<Result>(
+  sql: SqlConnection,
+  columns: readonly (keyof Result & string)[],
+  query: string,
+  parameters: SqlValue[] = []
+): Promise<Result[]> {
+  const members = columns.map((name) => `'${name}', ${name}`);
+  const [row] = await sql.getRows<{ json: string }>(
+    `SELECT json_group_array(json_object(${members.join(', ')})) AS json FROM (${query})`,
+    parameters
+  );
+  return JSON.parse(row?.json ?? '[]');
+}

@@ -1,4 +1,5 @@
 import { type IsoDate, toLocalDate } from '@/lib/dates/calendar';
+import { sumBy } from '@/lib/numbers/arithmetic';
 import {
   BADGE_CODES,
   type BadgeCode,
@@ -9,12 +10,15 @@ import {
   listNewBadges,
 } from '@/lib/quiz/badges';
 import { TOTAL_CHAPTER_COUNT } from '@/lib/reading/books';
-import { countChaptersByBook } from '@/lib/reading/progress';
 import { upsertRow } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 import { countChapterReads } from '@/services/reading/read-repository';
 import { getSettings } from '@/services/settings/settings-repository';
-import { countStreakDays, getAttemptTotals, listQuizzedChapters } from './attempt-repository';
+import {
+  countQuizzedChaptersByBook,
+  countStreakDays,
+  getAttemptTotals,
+} from './attempt-repository';
 
 export interface Achievements {
   totalPoints: number;
@@ -30,14 +34,15 @@ function listEarnedBadges(sql: SqlConnection): Promise<EarnedBadge[]> {
 
 async function loadStatistics(sql: SqlConnection, today: IsoDate) {
   const { currentCycle: cycle } = await getSettings(sql);
-  const quizzedChapters = await listQuizzedChapters(sql, cycle);
+  const quizzedChapterCounts = await countQuizzedChaptersByBook(sql, cycle);
   const statistics: BadgeStatistics = {
     ...(await getAttemptTotals(sql)),
     streakDayCount: await countStreakDays(sql, today),
-    quizzedChapterCounts: countChaptersByBook(quizzedChapters),
+    quizzedChapterCounts,
     readChapterCount: cycle > 1 ? TOTAL_CHAPTER_COUNT : await countChapterReads(sql, cycle),
   };
-  return { cycle, quizzedChapterCount: quizzedChapters.length, statistics };
+  const quizzedChapterCount = sumBy(Object.values(quizzedChapterCounts), (count) => count);
+  return { cycle, quizzedChapterCount, statistics };
 }
 
 export async function loadAchievements(sql: SqlConnection, today: IsoDate): Promise<Achievements> {

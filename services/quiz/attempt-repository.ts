@@ -1,6 +1,6 @@
 import type { IsoDate } from '@/lib/dates/calendar';
 import type { QuizAttempt } from '@/lib/quiz/attempt';
-import type { ChapterReference } from '@/lib/reading/books';
+import type { BookCode, ChapterReference } from '@/lib/reading/books';
 import type { Row } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 
@@ -30,10 +30,25 @@ export function listQuizzedChapters(sql: SqlConnection, cycle: number) {
   );
 }
 
+/** A book without a quizzed chapter in `cycle` has no key. */
+export async function countQuizzedChaptersByBook(
+  sql: SqlConnection,
+  cycle: number
+): Promise<Record<BookCode, number>> {
+  const rows = await sql.getRows<{ bookCode: BookCode; chapterCount: number }>(
+    `SELECT bookCode, count(*) AS chapterCount FROM quizAttempts
+     WHERE cycle = ? AND isReplay = 0 GROUP BY bookCode`,
+    [cycle]
+  );
+  return Object.fromEntries(rows.map((row) => [row.bookCode, row.chapterCount]));
+}
+
 /** Of all cycles. */
 export async function getAttemptTotals(sql: SqlConnection) {
+  // In a subquery of its own, count(*) reads the page headers and not the rows.
   const [row] = await sql.getRows<{ attemptCount: number; totalPoints: number }>(
-    'SELECT count(*) AS attemptCount, coalesce(sum(pointsAwarded), 0) AS totalPoints FROM quizAttempts'
+    `SELECT (SELECT count(*) FROM quizAttempts) AS attemptCount,
+            (SELECT coalesce(sum(pointsAwarded), 0) FROM quizAttempts) AS totalPoints`
   );
   return row ?? { attemptCount: 0, totalPoints: 0 };
 }

@@ -1,9 +1,15 @@
 import type { ChapterRead } from '@/lib/reading/assignment';
 import type { ChapterReference } from '@/lib/reading/books';
+import { getRowsInBulk } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 
 export function listChapterReads(sql: SqlConnection, cycle: number): Promise<ChapterRead[]> {
-  return sql.getRows('SELECT bookCode, chapter, readAt FROM chapterReads WHERE cycle = ?', [cycle]);
+  return getRowsInBulk<ChapterRead>(
+    sql,
+    ['bookCode', 'chapter', 'readAt'],
+    'SELECT * FROM chapterReads WHERE cycle = ?',
+    [cycle]
+  );
 }
 
 export async function countChapterReads(sql: SqlConnection, cycle: number): Promise<number> {
