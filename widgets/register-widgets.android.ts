@@ -6,8 +6,10 @@ import { parseTimerAction } from '@/lib/widgets/timer-action';
 import { getI18n } from '@/locales/i18n';
 import type { AppServices } from '@/services/app-services';
 import { syncNotifications } from '@/services/notifications/notification-service';
+import type { ServiceContext } from '@/services/service-context';
+import { coalesceCalls } from '@/services/task-queue';
 import { issueTimerCommand } from '@/services/timer/timer-command-service';
-import { serializeSync, type TimerWidgets } from '@/services/widgets/timer-widgets';
+import type { TimerWidgets } from '@/services/widgets/timer-widgets';
 import { loadWidgetState } from '@/services/widgets/widget-state-service';
 import { drawUnavailableWidgets, drawWidgets } from './android/draw-widgets';
 import { updateTimerNotification } from './android/timer-notification';
@@ -19,7 +21,7 @@ type WidgetServices = Pick<
 
 /** Android starts JavaScript without the app's screens to call the handlers registered here. */
 export function registerWidgets(services: WidgetServices): TimerWidgets {
-  const syncWidgets = serializeSync(async (context) => {
+  const syncWidgets = coalesceCalls(async (context: ServiceContext) => {
     const state = await loadWidgetState(context, services.getDevicePreferences());
     await Promise.all([
       drawWidgets(state),
@@ -34,8 +36,7 @@ export function registerWidgets(services: WidgetServices): TimerWidgets {
       const context = { ...services, database: await services.openDatabase() };
       if (action) {
         await issueTimerCommand(context, action, 'external');
-        // The command has committed, whatever becomes of the 12-hour notice.
-        await syncNotifications(context).catch(() => undefined);
+        await syncNotifications(context);
       }
       await syncWidgets(context);
     } catch {

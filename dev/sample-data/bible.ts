@@ -9,10 +9,11 @@ import {
   TOTAL_CHAPTER_COUNT,
 } from '@/lib/reading/books';
 import type { PlanType } from '@/lib/reading/plan';
+import { insertRows } from '@/services/database/rows';
 import { awardNewBadges } from '@/services/quiz/achievement-service';
 import { storeActivePlan } from '@/services/reading/plan-repository';
 import { updateSettings } from '@/services/settings/settings-repository';
-import { insertRows, type SampleWriter } from './sample-writer';
+import type { SampleWriter } from './sample-writer';
 
 const YEAR_DAYS = 365;
 
@@ -45,7 +46,7 @@ async function writeReading({ sql, getRandom }: SampleWriter, reading: Reading) 
     return { key: { ...reference, cycle }, date, timestamp: toLocalInstant(date).toISOString() };
   });
   const reads = entries.map(({ key, timestamp }) => ({ ...key, readAt: timestamp }));
-  await insertRows(sql, 'chapterReads', reads);
+  await insertRows(sql, 'REPLACE', 'chapterReads', reads);
   if (!isQuizzed) return;
 
   const attempts = entries.map(({ key, date, timestamp }) => {
@@ -61,7 +62,7 @@ async function writeReading({ sql, getRandom }: SampleWriter, reading: Reading) 
       takenDate: date,
     };
   });
-  await insertRows(sql, 'quizAttempts', attempts);
+  await insertRows(sql, 'REPLACE', 'quizAttempts', attempts);
   await awardNewBadges(sql, toLocalInstant(addDays(firstDate, dayCount - 1)));
 }
 
@@ -133,7 +134,7 @@ export const BIBLE_SAMPLES: Record<string, (writer: SampleWriter) => Promise<voi
     const { year } = getMemorialSchedule(today);
     const readAt = now.toISOString();
     const rows = MEMORIAL_PASSAGES.slice(0, 3).map(({ id }) => ({ year, passageId: id, readAt }));
-    return insertRows(sql, 'memorialReads', rows);
+    return insertRows(sql, 'REPLACE', 'memorialReads', rows);
   },
   reminders: ({ sql }) => updateSettings(sql, { reminderEnabled: true }),
 };

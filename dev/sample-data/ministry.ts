@@ -10,10 +10,11 @@ import {
 import { type DayEntry, EMPTY_DAY, MAX_NOTE_LENGTH } from '@/lib/ministry/day-entry';
 import { getStandardRoleGoal, type Role } from '@/lib/ministry/roles';
 import { toSentFields } from '@/lib/reports/report-draft';
+import { insertRows } from '@/services/database/rows';
 import { storeRoleSetting } from '@/services/ministry/role-repository';
 import { updateMonthlyReport } from '@/services/reports/report-repository';
 import { loadReportDraft } from '@/services/reports/report-service';
-import { insertRows, type SampleWriter } from './sample-writer';
+import type { SampleWriter } from './sample-writer';
 
 const NOTES = [
   'Cart witnessing at the station',
@@ -46,7 +47,7 @@ export async function writeDayEntries(writer: SampleWriter, profile: ActivityPro
         updatedAt: `${date}T12:00:00.000Z`,
       })
     );
-  await insertRows(sql, 'dayEntries', entries);
+  await insertRows(sql, 'REPLACE', 'dayEntries', entries);
 }
 
 /** Today with every field at its maximum. */
@@ -60,7 +61,7 @@ export async function writeExtremeDay({ sql, today, now }: SampleWriter) {
     note: `${NOTES.join('. ')}. `.repeat(5).slice(0, MAX_NOTE_LENGTH),
     updatedAt: now.toISOString(),
   };
-  await insertRows(sql, 'dayEntries', [entry]);
+  await insertRows(sql, 'REPLACE', 'dayEntries', [entry]);
 }
 
 export function writeRole(

@@ -17,14 +17,3 @@ export function createRandomSource(seed: number): () => number {
     return state / 2147483647;
   };
 }
-
-/** Inserts all `rows` with one statement. They have the same keys, which name the columns. */
-export async function insertRows(sql: SqlConnection, table: string, rows: object[]): Promise<void> {
-  if (!rows[0]) return;
-  const columns = Object.keys(rows[0]);
-  await sql.runStatement(
-    `INSERT OR REPLACE INTO ${table} (${columns.join(', ')})
-     SELECT ${columns.map((column) => `value ->> '${column}'`).join(', ')} FROM json_each(?)`,
-    [JSON.stringify(rows)]
-  );
-}

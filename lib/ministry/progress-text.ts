@@ -8,7 +8,7 @@ import type { Pace } from './pace';
 export function formatProgress(progress: GoalProgress, t: TFunction): string {
   const duration = formatDuration(progress.countedMinutes);
   if (!progress.hasGoal) return duration;
-  return `${duration} ${t('ministry.goal.of', { hours: progress.goalHours })}`;
+  return `${duration} ${formatGoal(progress, t)}`;
 }
 
 /** "of 50 h" or "no goal". */

@@ -9,12 +9,11 @@ import {
   type Tables,
 } from '@/lib/backup/tables';
 import { sumBy } from '@/lib/numbers/arithmetic';
-import { getRowsInBulk } from '@/services/database/rows';
+import { getRowsInBulk, type InsertVerb, insertRows } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 import { getSettings, updateSettings } from '@/services/settings/settings-repository';
 import { runBulkEdit } from './bulk-edit';
 
-type InsertVerb = 'INSERT' | 'REPLACE';
 type ProgressCallback = (fraction: number) => void;
 
 /** The number of records in one INSERT. */
@@ -57,22 +56,6 @@ export async function readUserData(sql: SqlConnection): Promise<UserData> {
   return { settings, ...(await loadTables((table) => readTable(sql, table))) };
 }
 
-/** The records' keys name the columns. They come from a schema or a table, never from a file. */
-async function insertRecords(
-  sql: SqlConnection,
-  verb: InsertVerb,
-  table: TableName,
-  records: object[]
-) {
-  const columns = Object.keys(records[0] ?? {});
-  const rows = records.map((record) => columns.map((column) => Reflect.get(record, column)));
-  await sql.runStatement(
-    `${verb} INTO ${table} (${columns.join(', ')})
-     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
-    [JSON.stringify(rows)]
-  );
-}
-
 async function insertTables(
   sql: SqlConnection,
   verb: InsertVerb,
@@ -84,7 +67,7 @@ async function insertTables(
   for (const table of TABLE_NAMES) {
     for (let start = 0; start < tables[table].length; start += BATCH_SIZE) {
       const batch = tables[table].slice(start, start + BATCH_SIZE);
-      await insertRecords(sql, verb, table, batch);
+      await insertRows(sql, verb, table, batch);
       insertedCount += batch.length;
       onProgress?.(insertedCount / recordCount);
     }

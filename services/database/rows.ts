@@ -51,3 +51,26 @@ export async function getRowsInBulk<Result>(
   );
   return JSON.parse(row?.json ?? '[]');
 }
+
+/** `REPLACE` first deletes each row that a new one conflicts with; `INSERT` fails on a conflict. */
+export type InsertVerb = 'INSERT' | 'REPLACE';
+
+/**
+ * Writes all `records` with one statement. They have the same keys, which name the columns and
+ * therefore must come from a schema or a table, never from a file.
+ */
+export async function insertRows(
+  sql: SqlConnection,
+  verb: InsertVerb,
+  table: string,
+  records: readonly object[]
+): Promise<void> {
+  if (!records[0]) return;
+  const columns = Object.keys(records[0]);
+  const rows = records.map((record) => columns.map((column) => Reflect.get(record, column)));
+  await sql.runStatement(
+    `${verb} INTO ${table} (${columns.join(', ')})
+     SELECT ${columns.map((_, index) => `value ->> ${index}`).join(', ')} FROM json_each(?)`,
+    [JSON.stringify(rows)]
+  );
+}

@@ -10,7 +10,7 @@ import { getI18n } from '@/locales/i18n';
 import type { AppContext } from '@/services/app-services';
 import { loadReadingProgress } from '@/services/reading/progress-service';
 import { getSettings } from '@/services/settings/settings-repository';
-import { createTaskQueue } from '@/services/task-queue';
+import { coalesceCalls } from '@/services/task-queue';
 import { getOpenSession } from '@/services/timer/timer-repository';
 import type { Notifier } from './notifier';
 
@@ -22,9 +22,7 @@ export type NotificationContext = Pick<
   'database' | 'clock' | 'notifier' | 'getDevicePreferences'
 >;
 
-const enqueueSync = createTaskQueue();
-/** For each notifier, the sync that is queued and has not read the state yet. */
-const waitingSyncs = new WeakMap<Notifier, Promise<void>>();
+const syncsByNotifier = new WeakMap<Notifier, (context: NotificationContext) => Promise<void>>();
 
 function getLocale(context: NotificationContext, settings: Settings): Locale {
   return resolveLocale(settings.locale, context.getDevicePreferences().languageCodes);
@@ -79,22 +77,16 @@ async function replaceSchedule(context: NotificationContext): Promise<void> {
 }
 
 /**
- * Replaces everything that is scheduled with what the current state calls for. Calls made while
+ * Replaces everything that is scheduled with what the current state requires. Calls made while
  * a sync is waiting share it. Never rejects: the next change or foreground repeats a failed sync.
  */
 export function syncNotifications(context: NotificationContext): Promise<void> {
-  const { notifier } = context;
-  const waitingSync = waitingSyncs.get(notifier);
-  if (waitingSync) return waitingSync;
-  const sync = enqueueSync(() => {
-    waitingSyncs.delete(notifier);
-    return replaceSchedule(context);
-  }).catch(() => undefined);
-  waitingSyncs.set(notifier, sync);
-  return sync;
+  const sync = syncsByNotifier.get(context.notifier) ?? coalesceCalls(replaceSchedule);
+  syncsByNotifier.set(context.notifier, sync);
+  return sync(context).catch(() => undefined);
 }
 
-/** Shows the system's question unless it has been answered for good. */
+/** Shows the system's permission dialog while the status is `undetermined`. */
 export async function requestPermissionOnce(context: NotificationContext): Promise<void> {
   const { database, notifier } = context;
   if ((await notifier.getPermissionStatus()) !== 'undetermined') return;

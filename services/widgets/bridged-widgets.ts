@@ -5,8 +5,9 @@ import type { SqlConnection } from '@/services/database/sql-connection';
 import { LONG_RUN_NOTICE_ID } from '@/services/notifications/notification-service';
 import type { ServiceContext } from '@/services/service-context';
 import type { DevicePreferences } from '@/services/system/system-services';
+import { coalesceCalls } from '@/services/task-queue';
 import { applyTimerCommand } from '@/services/timer/timer-command-service';
-import { serializeSync, type TimerWidgets } from './timer-widgets';
+import type { TimerWidgets } from './timer-widgets';
 import type { WidgetBridge } from './widget-bridge';
 import { loadWidgetState } from './widget-state-service';
 
@@ -30,7 +31,7 @@ export function createBridgedWidgets(
 ): TimerWidgets {
   return {
     subscribeToCommands: bridge.subscribeToCommands,
-    syncWidgets: serializeSync(async (context) => {
+    syncWidgets: coalesceCalls(async (context: ServiceContext) => {
       const commands = parseQueuedCommands(await bridge.readPendingCommands());
       await importCommands(context, commands);
       const state = await loadWidgetState(context, getDevicePreferences());
