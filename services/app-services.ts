@@ -19,7 +19,7 @@ import type {
 } from './system/system-services';
 import type { TimerWidgets } from './widgets/timer-widgets';
 
-/** Every device capability of the app. The entry point decides what stands behind each. */
+/** Every device capability of the app. The entry point supplies each implementation. */
 export interface AppServices {
   openDatabase(): Promise<Database>;
   clock: Clock;

@@ -23,7 +23,7 @@ const NOTES = [
   'Campaign in the old town',
 ];
 
-export interface ActivityProfile {
+interface ActivityProfile {
   firstMonth: IsoMonth;
   /** The chance of an entry on any one day. */
   dayChance: number;

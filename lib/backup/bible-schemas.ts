@@ -77,7 +77,7 @@ function findPassageId(reference: string | undefined): string | undefined {
   )?.id;
 }
 
-/** A `reference` ("Mark 14:3-9") can stand for `passageId`. Null for an unread passage. */
+/** A `reference` ("Mark 14:3-9") can replace `passageId`. Null for an unread passage. */
 export const memorialReadSchema = z
   .object({
     year: z.int(),

@@ -31,7 +31,7 @@ const ENGLISH_PATTERNS = {
   fullDate: 'D MMMM YYYY',
 };
 
-export type DateStyle = keyof typeof ENGLISH_PATTERNS;
+type DateStyle = keyof typeof ENGLISH_PATTERNS;
 type Patterns = Record<DateStyle, string>;
 
 const MONTH_FIRST_PATTERNS: Patterns = {

@@ -4,14 +4,14 @@ import { addDays, type IsoDate } from '@/lib/dates/calendar';
 import type { Passage } from '@/lib/reading/passage';
 
 const dayPartSchema = z.enum(['sunrise', 'sunset']);
-export type DayPart = z.infer<typeof dayPartSchema>;
+type DayPart = z.infer<typeof dayPartSchema>;
 
 export interface MemorialPassage extends Passage {
   /** The same in every year. Read marks and backups store it, so it never changes. */
   id: string;
 }
 
-export interface MemorialPart {
+interface MemorialPart {
   part: DayPart;
   /** A day of the month Nisan begins at sunset. */
   nisanDay: number;

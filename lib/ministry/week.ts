@@ -20,7 +20,7 @@ export function getWeekEnd(weekStart: IsoDate): IsoDate {
   return addDays(weekStart, DAYS_PER_WEEK - 1);
 }
 
-export function countWeeksBetween(startWeek: IsoDate, endWeek: IsoDate): number {
+function countWeeksBetween(startWeek: IsoDate, endWeek: IsoDate): number {
   return Math.round(countDaysBetween(startWeek, endWeek) / DAYS_PER_WEEK);
 }
 

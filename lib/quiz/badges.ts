@@ -28,7 +28,7 @@ export interface BadgeStatistics {
   readChapterCount: number;
 }
 
-export interface BadgeProgress {
+interface BadgeProgress {
   /** At most `target`. */
   current: number;
   target: number;

@@ -1,4 +1,4 @@
-export const POINTS_PER_CORRECT_ANSWER = 10;
+const POINTS_PER_CORRECT_ANSWER = 10;
 
 /** `isReplay` is true when the chapter already has an attempt in the current cycle. */
 export function calculatePoints(score: number, isReplay: boolean): number {

@@ -3,7 +3,7 @@ import type { Question } from './question';
 export const QUESTIONS_PER_ROUND = 4;
 
 /** Returns a number in [0, 1), as `Math.random` does. */
-export type RandomSource = () => number;
+type RandomSource = () => number;
 
 function shuffleItems<Item>(items: readonly Item[], random: RandomSource): Item[] {
   const remainingItems = [...items];

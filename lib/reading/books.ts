@@ -74,7 +74,7 @@ export function listBookChapters(bookCode: BookCode): ChapterReference[] {
 }
 
 /** Null when `globalIndex` is outside 1–1189. */
-export function getChapterAtIndex(globalIndex: number): ChapterReference | null {
+function getChapterAtIndex(globalIndex: number): ChapterReference | null {
   return ALL_CHAPTERS[globalIndex - 1] ?? null;
 }
 

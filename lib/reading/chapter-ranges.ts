@@ -1,7 +1,7 @@
 import type { Locale } from '@/lib/settings/locale';
 import { type BookCode, type ChapterReference, formatChapter, getBookName } from './books';
 
-export interface ChapterRange {
+interface ChapterRange {
   bookCode: BookCode;
   startChapter: number;
   endChapter: number;

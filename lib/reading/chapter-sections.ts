@@ -1,7 +1,7 @@
 import type { ChapterBlock, VerseSpan } from './chapter-text';
 
 /** Consecutive blocks that lie wholly inside or wholly outside a passage. */
-export interface ChapterSection {
+interface ChapterSection {
   isInPassage: boolean;
   blocks: ChapterBlock[];
 }

@@ -26,7 +26,7 @@ export interface ParagraphBlock {
   spans: VerseSpan[];
 }
 
-export interface PoetryLineBlock extends VerseSpan {
+interface PoetryLineBlock extends VerseSpan {
   type: 'poetryLine';
   /** 0 for an outermost line. */
   indent: number;

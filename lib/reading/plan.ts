@@ -35,7 +35,7 @@ export const DEFAULT_PLAN_CHOICES: PlanChoices = {
   bookOrder: [],
 };
 
-export interface PlanPreview {
+interface PlanPreview {
   minChaptersPerDay: number;
   maxChaptersPerDay: number;
   /** The date of the last assignment. It is early when there are fewer chapters than days. */

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { ChapterToken } from './chapter-tokens';
 
-/** Stands for a verse that the translation omits, so that the numbering has no gap. */
+/** The placeholder for a verse that the translation omits, so that the numbering has no gap. */
 const OMITTED_VERSE_TEXT = '—';
 
 const inlineItemSchema = z.union([

@@ -9,7 +9,7 @@ import { type ChapterRead, createAssignmentLookup } from './assignment';
 import type { ChapterReference } from './books';
 import type { ReadingPlan } from './plan';
 
-export const REMINDER_DAY_COUNT = 14;
+const REMINDER_DAY_COUNT = 14;
 
 export interface ReadingReminder {
   date: IsoDate;

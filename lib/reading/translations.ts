@@ -1,6 +1,6 @@
 import type { Locale } from '@/lib/settings/locale';
 
-export interface Translation {
+interface Translation {
   /** The provider's id. It is also part of the chapter cache key. */
   id: string;
   name: string;

@@ -6,7 +6,7 @@ import type { Settings } from '@/lib/settings/settings';
 import { type HourCarry, listHourCarries } from './hour-carry';
 import type { MonthlyReport, MonthlyReportChanges } from './monthly-report';
 
-export interface ReportFigures {
+interface ReportFigures {
   participated: boolean;
   /** Whole hours for a pioneer, the exact time for a publisher. */
   minutes: number;
@@ -16,7 +16,7 @@ export interface ReportFigures {
   studies: number;
 }
 
-export type ReportStatus = 'unsent' | 'sent' | 'changed';
+type ReportStatus = 'unsent' | 'sent' | 'changed';
 
 /** A month's report as it would be sent now. */
 export interface ReportDraft {

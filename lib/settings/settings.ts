@@ -4,7 +4,7 @@ export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
 export const ROUNDING_STEPS = [1, 5, 15] as const;
-export type RoundingStep = (typeof ROUNDING_STEPS)[number];
+type RoundingStep = (typeof ROUNDING_STEPS)[number];
 
 export const MAX_NAME_LENGTH = 60;
 export const READER_FONT_SIZE_RANGE = { minimum: 14, maximum: 30 };

@@ -4,7 +4,7 @@ import { MS_PER_HOUR, MS_PER_MINUTE } from '@/lib/dates/duration';
 export const LONG_RUN_MS = 12 * MS_PER_HOUR;
 
 /** The timer is idle while no session is uncommitted. */
-export type TimerState = 'running' | 'paused' | 'stopped';
+type TimerState = 'running' | 'paused' | 'stopped';
 
 export interface TimerSession {
   id: string;

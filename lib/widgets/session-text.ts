@@ -9,7 +9,7 @@ export interface SessionText {
   detail: string;
 }
 
-/** For Android's widgets, which are pictures and cannot tick: no part of the text ages. */
+/** For Android's widgets, which are static bitmaps: no part of the text depends on the current time. */
 export function describeSession(session: TimerSession, state: WidgetState): SessionText {
   const { t, dates, today } = state;
   const { lastResumedAt, accumulatedMs } = session;

@@ -2,7 +2,7 @@ import type { IsoTimestamp } from '@/lib/dates/calendar';
 import { upsertRow } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 
-export interface BackupState {
+interface BackupState {
   /** Raised by a trigger on each edit of a user table. */
   revision: number;
   /** The latest `revision` that is known to be in a backup file. */

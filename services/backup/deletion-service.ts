@@ -7,7 +7,7 @@ import { applyWidgetCommands, type BackupContext } from './widget-commands';
 
 /** Returns the app to its first launch. It cannot be undone. */
 export async function deleteAllData(context: BackupContext & Pick<AppContext, 'filePicker'>) {
-  // A command that stayed queued would bring its session back after the deletion.
+  // A command that stayed queued would recreate its session after the deletion.
   await applyWidgetCommands(context);
   await context.filePicker.deletePickedFiles();
   await context.filePicker.deleteSharedFiles();

@@ -5,7 +5,7 @@ import { getBackupState, updateBackupState } from './backup-state-repository';
 import { readUserData } from './user-data-repository';
 import { applyWidgetCommands, type BackupContext } from './widget-commands';
 
-/** Hands a snapshot of all user data to the share sheet, and records the export when it closes. */
+/** Passes a snapshot of all user data to the share sheet, and records the export when it closes. */
 export async function exportBackup(context: BackupContext & Pick<AppContext, 'shareSheet'>) {
   const { database, clock, shareSheet } = context;
   await applyWidgetCommands(context);
@@ -19,6 +19,6 @@ export async function exportBackup(context: BackupContext & Pick<AppContext, 'sh
     source: { text: serializeBackup(backup) },
   });
   const changes = { exportedRevision: revision, lastExportedAt: backup.exportedAt };
-  // The file is out. If this write fails, Home only asks for the next export sooner.
+  // The file has been shared. If this write fails, Home only asks for the next export sooner.
   await database.write(['backup'], (sql) => updateBackupState(sql, changes)).catch(() => undefined);
 }

@@ -22,7 +22,7 @@ import { applyWidgetCommands, type BackupContext } from './widget-commands';
 export const IMPORT_MODES = ['merge', 'replace'] as const;
 export type ImportMode = (typeof IMPORT_MODES)[number];
 
-export interface ImportRequest {
+interface ImportRequest {
   backup: Backup;
   mode: ImportMode;
   onProgress?(fraction: number): void;

@@ -118,7 +118,7 @@ export async function mergeIntoUserData(
   );
   await runBulkEdit(sql, async () => {
     await updateSettings(sql, mergedData.settings);
-    // A scoring attempt evicts the later one that it conflicts with, which returns as a replay.
+    // A scoring attempt replaces the later one that it conflicts with, which is inserted as a replay.
     await insertTables(sql, 'REPLACE', changes, onProgress);
   });
 }

@@ -3,7 +3,7 @@ import type { ServiceContext } from '@/services/service-context';
 
 export type BackupContext = ServiceContext & Pick<AppContext, 'timerWidgets'>;
 
-/** Brings the widgets' queued time into the database. A failure leaves it queued. */
+/** Applies the widgets' queued commands. A failure leaves it queued. */
 export function applyWidgetCommands(context: BackupContext): Promise<void> {
   return context.timerWidgets.syncWidgets(context).catch(() => undefined);
 }

@@ -7,7 +7,7 @@ export interface PreparedStatement {
 }
 
 /** What a SQLite library has to provide. Its `close` finalizes the remaining statements. */
-export interface SqlDriver extends Pick<SqlConnection, 'executeScript' | 'close'> {
+interface SqlDriver extends Pick<SqlConnection, 'executeScript' | 'close'> {
   prepareStatement(source: string): Promise<PreparedStatement>;
 }
 
@@ -15,7 +15,7 @@ export interface SqlDriver extends Pick<SqlConnection, 'executeScript' | 'close'
 export function createCachingConnection(driver: SqlDriver): SqlConnection {
   const idleStatements = new Map<string, PreparedStatement>();
 
-  async function withStatement<Result>(
+  async function runWithStatement<Result>(
     source: string,
     execute: (statement: PreparedStatement) => Promise<Result>
   ): Promise<Result> {
@@ -36,9 +36,9 @@ export function createCachingConnection(driver: SqlDriver): SqlConnection {
   return {
     executeScript: driver.executeScript,
     runStatement: (source, parameters = []) =>
-      withStatement(source, (statement) => statement.run(parameters)),
+      runWithStatement(source, (statement) => statement.run(parameters)),
     getRows: (source, parameters = []) =>
-      withStatement(source, (statement) => statement.getRows(parameters)),
+      runWithStatement(source, (statement) => statement.getRows(parameters)),
     close: driver.close,
   };
 }

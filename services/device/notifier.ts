@@ -14,7 +14,7 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android 13 and later report the `status` `denied` also before the first question. */
+/** Android 13 and later report the `status` `denied` also before the first permission request. */
 function toPermissionStatus(
   response: Notifications.NotificationPermissionsStatus
 ): PermissionStatus {

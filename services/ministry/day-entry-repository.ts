@@ -34,7 +34,7 @@ export async function storeDayEntry(sql: SqlConnection, entry: DayEntry): Promis
   }
 }
 
-/** Months without entries are left out. Grouping by the list's rows spares SQLite a sort. */
+/** Months without entries are left out. Grouping by the list's rows avoids a sort. */
 export function listMonthTotals(sql: SqlConnection, months: readonly IsoMonth[]) {
   return sql.getRows<MonthTotals & { month: IsoMonth }>(
     `SELECT months.value AS month,

@@ -17,7 +17,7 @@ import type { Notifier } from './notifier';
 /** The iOS widget schedules and cancels the notice under this id too. */
 export const LONG_RUN_NOTICE_ID = 'timer-long-run';
 
-export type NotificationContext = Pick<
+type NotificationContext = Pick<
   AppContext,
   'database' | 'clock' | 'notifier' | 'getDevicePreferences'
 >;

@@ -20,7 +20,7 @@ import {
   getAttemptTotals,
 } from './attempt-repository';
 
-export interface Achievements {
+interface Achievements {
   totalPoints: number;
   cycle: number;
   quizzedChapterCount: number;

@@ -12,7 +12,7 @@ import { getAttempt, hasScoringAttempt } from './attempt-repository';
 import type { QuestionBank } from './question-bank';
 
 /** `id` is created when the round starts, so that a repeated submission is recognized. */
-export type FinishedRound = Pick<QuizAttempt, 'id' | 'bookCode' | 'chapter' | 'score' | 'total'>;
+type FinishedRound = Pick<QuizAttempt, 'id' | 'bookCode' | 'chapter' | 'score' | 'total'>;
 
 export interface RoundResult {
   attempt: QuizAttempt;

@@ -22,7 +22,7 @@ export interface ReadMarkChange {
   isRead: boolean;
 }
 
-export interface ReadMarkResult {
+interface ReadMarkResult {
   /** The marks that were added or removed. The opposite change of these is an undo. */
   changedReads: ChapterRead[];
   /** True when this change marked the last unread chapter. */

@@ -36,7 +36,7 @@ export function markReportSent(context: ServiceContext, draft: ReportDraft) {
   return saveMonthlyReport(context, { month: draft.summary.month, changes });
 }
 
-export interface DeclaredTotals {
+interface DeclaredTotals {
   serviceYear: ServiceYear;
   totals: { month: IsoMonth; declaredMinutes: number }[];
 }

@@ -8,7 +8,7 @@ import { createPlan } from '@/services/reading/plan-service';
 import type { ServiceContext } from '@/services/service-context';
 import { updateSettings } from './settings-repository';
 
-export interface OnboardingAnswers {
+interface OnboardingAnswers {
   locale: Locale;
   name: string;
   defaultRole: DefaultRoleInput;

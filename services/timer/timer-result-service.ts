@@ -35,7 +35,7 @@ export async function recoverTimerResult(context: ServiceContext): Promise<void>
   }
 }
 
-/** Deletes a stopped session and takes back whatever it added to its day. */
+/** Deletes a stopped session and subtracts the minutes that it added to its day. */
 export function discardTimerSession({ database, clock }: ServiceContext, sessionId: string) {
   return database.write(['timer', 'ministry'], async (sql) => {
     const session = await getSession(sql, sessionId);

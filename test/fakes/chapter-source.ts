@@ -3,7 +3,7 @@ import type { ChapterText } from '@/lib/reading/chapter-text';
 import { TRANSLATIONS } from '@/lib/reading/translations';
 import type { Locale } from '@/lib/settings/locale';
 
-export type ChapterSourceMode = 'available' | 'slow' | 'unreachable' | 'refusing' | 'malformed';
+type ChapterSourceMode = 'available' | 'slow' | 'unreachable' | 'refusing' | 'malformed';
 
 const VERSE_COUNT = 60;
 const TIMEOUT_MS = 10_000;

@@ -1,6 +1,6 @@
 import type { SqlConnection } from '@/services/database/sql-connection';
 
-export interface FaultyConnection extends SqlConnection {
+interface FaultyConnection extends SqlConnection {
   /** A statement for which this returns true throws in place of running. */
   shouldFail(statement: string): boolean;
 }

@@ -7,7 +7,7 @@ import type { WidgetStyle } from './widget-style';
 interface WidgetFrameProps {
   style: WidgetStyle;
   arrangement?: FlexWidgetStyle;
-  /** The widget is a picture, so this is all that a screen reader gets besides the buttons. */
+  /** The widget is a bitmap, so this is all that a screen reader gets besides the buttons. */
   accessibilityLabel: string;
   children: ReactNode;
 }

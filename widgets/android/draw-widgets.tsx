@@ -11,12 +11,12 @@ import { createWidgetStyle, type WidgetStyle } from './widget-style';
 type WidgetName = 'SmallTimerWidget' | 'MediumTimerWidget';
 
 /** Draws every placed widget of this name twice; the launcher shows the system's colour scheme. */
-function drawWidget(widgetName: WidgetName, render: (style: WidgetStyle) => JSX.Element) {
+function drawWidget(widgetName: WidgetName, renderContent: (style: WidgetStyle) => JSX.Element) {
   return requestWidgetUpdate({
     widgetName,
     renderWidget: (size: WidgetInfo) => ({
-      light: render(createWidgetStyle(size, THEMES.light.colors)),
-      dark: render(createWidgetStyle(size, THEMES.dark.colors)),
+      light: renderContent(createWidgetStyle(size, THEMES.light.colors)),
+      dark: renderContent(createWidgetStyle(size, THEMES.dark.colors)),
     }),
   });
 }
@@ -29,7 +29,9 @@ export async function drawWidgets(state: WidgetState): Promise<void> {
 }
 
 export async function drawUnavailableWidgets(message: string): Promise<void> {
-  const render = (style: WidgetStyle) => <UnavailableWidget message={message} style={style} />;
-  await drawWidget('SmallTimerWidget', render);
-  await drawWidget('MediumTimerWidget', render);
+  const renderContent = (style: WidgetStyle) => (
+    <UnavailableWidget message={message} style={style} />
+  );
+  await drawWidget('SmallTimerWidget', renderContent);
+  await drawWidget('MediumTimerWidget', renderContent);
 }

@@ -11,10 +11,10 @@ import { THEMES } from '@/theme/tokens';
 
 const NOTIFICATION_ID = 'timer';
 const CHANNEL_ID = 'timer';
-/** The launcher's alias would do only until the next icon change disables it. */
+/** The launcher's alias would be valid only until the next icon change disables it. */
 const LAUNCH_ACTIVITY = `${appConfig.expo.android.package}.MainActivity`;
 
-/** Android's counterpart of the Live Activity. The system ticks its chronometer. */
+/** Android's counterpart of the Live Activity. The system updates its chronometer. */
 export async function updateTimerNotification({ session, t, dates }: WidgetState): Promise<void> {
   if (!session) return notifee.cancelNotification(NOTIFICATION_ID);
 

@@ -11,7 +11,7 @@ import {
 } from '@/test/support/bible-seed';
 
 /** A device with one round on Genesis 1 on each of `dates`. */
-async function playOnDates(dates: readonly string[]) {
+async function recordRoundsOnDates(dates: readonly string[]) {
   const device = await createFakeDevice();
   for (const date of dates) {
     device.clock.setTime(`${date}T23:30`);
@@ -29,7 +29,7 @@ describe('the streak', () => {
     ['ignores the days before a gap', ['2026-12-31', '2027-01-02'], 1],
     ['can last for years', ['2025-05-04', ...listDates('2025-05-06', 607)], 607],
   ])('%s', async (_name, dates, expectedDayCount) => {
-    const device = await playOnDates(dates);
+    const device = await recordRoundsOnDates(dates);
     device.clock.setTime('2027-01-02T23:45');
     expect((await readAchievements(device)).streakDayCount).toBe(expectedDayCount);
   });
@@ -70,13 +70,13 @@ describe('badges', () => {
   });
 
   test('the seventh day in a row earns the streak badge', async () => {
-    const device = await playOnDates(listDates('2027-01-01', 6));
+    const device = await recordRoundsOnDates(listDates('2027-01-01', 6));
     device.clock.setTime('2027-01-07T00:05');
     expect((await seedRound(device, 'GEN', 1)).newBadges).toEqual(['streak7']);
   });
 
   test('the streak badge outlasts the streak', async () => {
-    const device = await playOnDates(listDates('2027-01-01', 7));
+    const device = await recordRoundsOnDates(listDates('2027-01-01', 7));
     device.clock.setTime('2027-02-01T10:00');
     expect(await readStoredBadgeCodes(device)).toContain('streak7');
   });

@@ -15,7 +15,7 @@ async function startServer(listener: RequestListener) {
   return createBibleApiClient(`http://127.0.0.1:${port}`);
 }
 
-function respondWith(status: number, body: string): RequestListener {
+function createResponder(status: number, body: string): RequestListener {
   return (_request, response) => response.writeHead(status).end(body);
 }
 
@@ -26,7 +26,7 @@ afterEach(() => {
 });
 
 test('returns the parsed chapter', async () => {
-  const client = await startServer(respondWith(200, JSON.stringify(createResponse(CONTENT))));
+  const client = await startServer(createResponder(200, JSON.stringify(createResponse(CONTENT))));
   await expect(client.fetchChapter('en', JOHN_3)).resolves.toEqual({
     translationId: 'eng_asv',
     bookCode: 'JHN',
@@ -36,7 +36,9 @@ test('returns the parsed chapter', async () => {
 });
 
 test('requests the translation of the locale', async () => {
-  const client = await startServer(respondWith(200, JSON.stringify(createResponse(CONTENT, 'fr'))));
+  const client = await startServer(
+    createResponder(200, JSON.stringify(createResponse(CONTENT, 'fr')))
+  );
   const [[request]] = await Promise.all([
     once(server, 'request'),
     client.fetchChapter('fr', JOHN_3),
@@ -45,24 +47,24 @@ test('requests the translation of the locale', async () => {
 });
 
 test('rejects a non-2xx status', async () => {
-  const client = await startServer(respondWith(503, 'Unavailable'));
+  const client = await startServer(createResponder(503, 'Unavailable'));
   await expect(client.fetchChapter('en', JOHN_3)).rejects.toMatchObject({ status: 503 });
 });
 
 test('rejects an HTML page with status 200', async () => {
-  const client = await startServer(respondWith(200, '<!doctype html><title>Not found</title>'));
+  const client = await startServer(createResponder(200, '<!doctype html><title>Not found</title>'));
   await expect(client.fetchChapter('en', JOHN_3)).rejects.toMatchObject({ name: 'ZodError' });
 });
 
 test('rejects a response for another chapter', async () => {
-  const client = await startServer(respondWith(200, JSON.stringify(createResponse(CONTENT))));
+  const client = await startServer(createResponder(200, JSON.stringify(createResponse(CONTENT))));
   await expect(client.fetchChapter('en', { bookCode: 'JHN', chapter: 4 })).rejects.toThrow(
     'Expected chapter eng_asv/JHN/4, received eng_asv/JHN/3'
   );
 });
 
 test('rejects when the server is unreachable', async () => {
-  const client = await startServer(respondWith(200, ''));
+  const client = await startServer(createResponder(200, ''));
   await once(server.close(), 'close');
   await expect(client.fetchChapter('en', JOHN_3)).rejects.toMatchObject({ code: 'ECONNREFUSED' });
 });

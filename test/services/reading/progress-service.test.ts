@@ -15,7 +15,7 @@ import {
 const GENESIS_1 = toChapters('GEN', 1);
 
 /** Day 2 of a one-year plan. Genesis 1 was read on day 1 and has just been unticked. */
-async function untickEarlierChapter() {
+async function unmarkEarlierChapter() {
   const device = await createFakeDevice();
   await seedPlan(device);
   await seedReads(device, toChapters('GEN', 1, 2, 3, 4));
@@ -41,21 +41,21 @@ describe('read marks', () => {
   });
 
   test('ticking again right after an untick restores the assignment', async () => {
-    const { device } = await untickEarlierChapter();
+    const { device } = await unmarkEarlierChapter();
     device.clock.advanceMinutes(1);
     await seedReads(device, GENESIS_1);
     expect(await readAssignment(device)).toBe('Genesis 5–8');
   });
 
   test('a chapter that is ticked long after its untick counts as read today', async () => {
-    const { device } = await untickEarlierChapter();
+    const { device } = await unmarkEarlierChapter();
     device.clock.advanceMinutes(10);
     await seedReads(device, GENESIS_1);
     expect(await readAssignment(device)).toBe('Genesis 1; Genesis 5–7');
   });
 
   test('an undo restores readAt at any later time', async () => {
-    const { device, changedReads } = await untickEarlierChapter();
+    const { device, changedReads } = await unmarkEarlierChapter();
     device.clock.advanceMinutes(60);
     await changeReadMarks(device, { chapters: changedReads, isRead: true });
     expect((await readProgress(device)).reads[0]?.readAt).toBe('2027-01-14T08:15:00.000Z');
