@@ -4,6 +4,9 @@ import type { BookCode, ChapterReference } from '@/lib/reading/books';
 import type { Row } from '@/services/database/rows';
 import type { SqlConnection } from '@/services/database/sql-connection';
 
+/** `takenDate` in days since 1970, written exactly as in the index `attemptsByDay`. */
+const TAKEN_DAY = 'unixepoch(takenDate) / 86400';
+
 export async function getAttempt(sql: SqlConnection, id: string): Promise<QuizAttempt | null> {
   const [row] = await sql.getRows<Row<QuizAttempt>>('SELECT * FROM quizAttempts WHERE id = ?', [
     id,
@@ -58,18 +61,19 @@ export async function getAttemptTotals(sql: SqlConnection) {
  * still counts, since it can be continued until midnight.
  */
 export async function countStreakDays(sql: SqlConnection, today: IsoDate): Promise<number> {
-  // Walks back to the first day without an attempt, 50 days at a time where all 50 have one.
+  // Steps back to the first day without an attempt, 50 days at a time where all 50 have one.
   const [row] = await sql.getRows<{ dayCount: number }>(
-    `WITH RECURSIVE walk (day) AS (
-       SELECT iif(EXISTS (SELECT 1 FROM quizAttempts WHERE takenDate = ?), ?, date(?, '-1 day'))
+    `WITH RECURSIVE steps (day) AS (
+       SELECT iif(EXISTS (SELECT 1 FROM quizAttempts WHERE ${TAKEN_DAY} = today), today, today - 1)
+       FROM (SELECT unixepoch(?) / 86400 AS today)
        UNION ALL
-       SELECT date(day, iif(
-         (SELECT count(DISTINCT takenDate) FROM quizAttempts
-          WHERE takenDate BETWEEN date(day, '-49 days') AND day) = 50, '-50 days', '-1 day'))
-       FROM walk WHERE EXISTS (SELECT 1 FROM quizAttempts WHERE takenDate = day)
+       SELECT day - iif(
+         (SELECT count(DISTINCT ${TAKEN_DAY}) FROM quizAttempts
+          WHERE ${TAKEN_DAY} BETWEEN day - 49 AND day) = 50, 50, 1)
+       FROM steps WHERE EXISTS (SELECT 1 FROM quizAttempts WHERE ${TAKEN_DAY} = day)
      )
-     SELECT julianday(max(day)) - julianday(min(day)) AS dayCount FROM walk`,
-    [today, today, today]
+     SELECT max(day) - min(day) AS dayCount FROM steps`,
+    [today]
   );
   return row?.dayCount ?? 0;
 }

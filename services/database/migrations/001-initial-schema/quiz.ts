@@ -14,7 +14,7 @@ CREATE TABLE quizAttempts (
 
 CREATE UNIQUE INDEX oneScoringAttempt ON quizAttempts (cycle, bookCode, chapter)
   WHERE isReplay = 0;
-CREATE INDEX attemptsByDate ON quizAttempts (takenDate, pointsAwarded);
+CREATE INDEX attemptsByDay ON quizAttempts (unixepoch(takenDate) / 86400, pointsAwarded);
 
 CREATE TABLE badges (code TEXT PRIMARY KEY, earnedAt TEXT NOT NULL) STRICT, WITHOUT ROWID;
 `;
