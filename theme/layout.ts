@@ -19,3 +19,6 @@ export const layout = StyleSheet.create({
   stack: { gap: spacing.md },
   column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center' },
 });
+
+/** For text within text: on Android the line height of the last fragment applies to the line. */
+export const inheritLineHeight = { lineHeight: undefined };

@@ -27,6 +27,7 @@ import { useWidgetSync } from '@/hooks/widgets/use-widget-sync';
 import { useTheme } from '@/theme/theme-context';
 import { durations } from '@/theme/tokens';
 import type { StackParams } from './routes';
+import { renderStagedRoute } from './StagedRoute';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParams>();
@@ -53,6 +54,7 @@ export function RootNavigator() {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <SheetHost>
         <Stack.Navigator
+          screenLayout={renderStagedRoute}
           screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
         >
           {onboardingCompleted ? (

@@ -3,6 +3,7 @@ import { HomeScreen } from '@/app/screens/HomeScreen';
 import { ReadingScreen } from '@/app/screens/ReadingScreen';
 import { useNotificationTaps } from '@/hooks/notifications/use-notification-taps';
 import type { TabParams } from './routes';
+import { renderStagedRoute } from './StagedRoute';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParams>();
@@ -11,6 +12,7 @@ export function TabNavigator() {
   useNotificationTaps();
   return (
     <Tabs.Navigator
+      screenLayout={renderStagedRoute}
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >

@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListSection } from '@/components/ui/ListSection';
 import { Tag } from '@/components/ui/Tag';
 import { useLocalization, useToday } from '@/contexts/app-contexts';
-import { useStagedItems } from '@/hooks/reading/use-staged-items';
+import { useStagedItems } from '@/hooks/use-staged-items';
 import type { MemorialDay } from '@/lib/memorial/schedule';
 import { layout } from '@/theme/layout';
 import { sizes, spacing } from '@/theme/tokens';

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { PressableOpacity } from '@/components/ui/PressableOpacity';
 import { StepButton } from '@/components/ui/StepButton';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { useOverlay } from '@/hooks/use-overlay';
 import { formatHoursAndMinutes, MINUTES_PER_DAY } from '@/lib/dates/duration';
@@ -26,6 +27,7 @@ export function DurationStepper({ label, minutes, stepMinutes, onChange }: Durat
   const dialog = useOverlay();
   const isCompact = useIsCompact();
   const value = formatHoursAndMinutes(minutes);
+  useAnnouncement(value);
   const size = isCompact ? sizes.touchTarget : 56;
   const buttonProps = { label, value: minutes, range: DAY_RANGE, onChange, size };
   return (
@@ -37,7 +39,6 @@ export function DurationStepper({ label, minutes, stepMinutes, onChange }: Durat
         <StepButton {...buttonProps} step={-stepMinutes} />
         <PressableOpacity
           aria-label={t('common.labelledValue', { label, value })}
-          aria-live="polite"
           onPress={() => dialog.open()}
           style={layout.fill}
         >

@@ -9,12 +9,15 @@ import { Notice } from '@/components/ui/Notice';
 import { PressableOpacity } from '@/components/ui/PressableOpacity';
 import { StatusView } from '@/components/ui/StatusView';
 import { useLocalization } from '@/contexts/app-contexts';
+import { useStagedItems } from '@/hooks/use-staged-items';
 import { formatDuration } from '@/lib/dates/duration';
 import type { DayEntry } from '@/lib/ministry/day-entry';
 import { formatCounts } from '@/lib/ministry/progress-text';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 import type { MonthEntriesProps } from './MonthGrid';
+
+const INITIAL_ENTRY_COUNT = 4;
 
 function EntryRow({ entry }: { entry: DayEntry }) {
   const { t } = useTranslation();
@@ -48,6 +51,7 @@ function EntryRow({ entry }: { entry: DayEntry }) {
 
 export function MonthEntryList({ summary, entries }: MonthEntriesProps) {
   const { t } = useTranslation();
+  const visibleEntries = useStagedItems(entries, INITIAL_ENTRY_COUNT);
   const { declaredMinutes } = summary.report;
   return (
     <>
@@ -65,7 +69,7 @@ export function MonthEntryList({ summary, entries }: MonthEntriesProps) {
         />
       ) : (
         <ListSection title={t('ministry.calendar.entries')}>
-          {entries.map((entry) => (
+          {visibleEntries.map((entry) => (
             <EntryRow key={entry.date} entry={entry} />
           ))}
         </ListSection>

@@ -10,7 +10,7 @@ import type { IsoMonth } from '@/lib/dates/calendar';
 import { formatDuration } from '@/lib/dates/duration';
 import type { MonthSummary } from '@/lib/ministry/month-summary';
 import { formatCounts } from '@/lib/ministry/progress-text';
-import { layout } from '@/theme/layout';
+import { inheritLineHeight, layout } from '@/theme/layout';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface MonthRowProps {
@@ -40,7 +40,7 @@ export function MonthRow({ summary, onPress }: MonthRowProps) {
           <AppText variant="figureSmall">
             {formatDuration(progress.countedMinutes)}
             {progress.hasGoal && (
-              <AppText variant="small" color="textSecondary">
+              <AppText variant="small" color="textSecondary" style={inheritLineHeight}>
                 {` / ${t('common.shortHours', { hours: progress.goalHours })}`}
               </AppText>
             )}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/app-contexts';
 import { useScaledSize } from '@/hooks/use-scaled-size';
@@ -11,6 +11,20 @@ import { DAY_CELL_MAX_FONT_SCALE, DayCell } from './DayCell';
 /** The pager holds this many weeks on each side and is centred again when it reaches an end. */
 const PAGES_PER_SIDE = 12;
 
+/** Android reports a swipe only once it has settled, so quick swipes run ahead by a few pages. */
+export const NEIGHBOUR_WEEK_COUNT = 3;
+
+function WeekDays({ weekStart, entries }: { weekStart: IsoDate; entries: readonly DayEntry[] }) {
+  return listWeekDates(weekStart).map((date) => (
+    <DayCell
+      key={date}
+      date={date}
+      entry={entries.find((entry) => entry.date === date)}
+      variant="week"
+    />
+  ));
+}
+
 interface WeekPagerProps {
   currentWeek: IsoDate;
   weekOffset: number;
@@ -21,20 +35,12 @@ interface WeekPagerProps {
 export function WeekPager({ currentWeek, weekOffset, entries, onOffsetChange }: WeekPagerProps) {
   const { Pager } = useServices();
   const height = useScaledSize(78, DAY_CELL_MAX_FONT_SCALE);
+  const neighbourCount = useDeferredValue(NEIGHBOUR_WEEK_COUNT, 0);
   const [centerOffset, setCenterOffset] = useState(weekOffset);
   if (Math.abs(weekOffset - centerOffset) >= PAGES_PER_SIDE) setCenterOffset(weekOffset);
 
   const firstOffset = centerOffset - PAGES_PER_SIDE;
   const offsets = Array.from({ length: 2 * PAGES_PER_SIDE + 1 }, (_, index) => firstOffset + index);
-  const renderDays = (offset: number) =>
-    listWeekDates(addWeeks(currentWeek, offset)).map((date) => (
-      <DayCell
-        key={date}
-        date={date}
-        entry={entries.find((entry) => entry.date === date)}
-        variant="week"
-      />
-    ));
 
   return (
     <View style={[styles.frame, { height }]}>
@@ -50,7 +56,9 @@ export function WeekPager({ currentWeek, weekOffset, entries, onOffsetChange }: 
             aria-hidden={offset !== weekOffset}
             style={styles.page}
           >
-            {Math.abs(offset - weekOffset) <= 1 && renderDays(offset)}
+            {Math.abs(offset - weekOffset) <= neighbourCount && (
+              <WeekDays weekStart={addWeeks(currentWeek, offset)} entries={entries} />
+            )}
           </View>
         ))}
       </Pager>

@@ -7,13 +7,14 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TextButton } from '@/components/ui/TextButton';
 import { useLocalization } from '@/contexts/app-contexts';
 import { useDayEntries } from '@/hooks/ministry/use-day-entries';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { IsoDate } from '@/lib/dates/calendar';
 import { formatDuration } from '@/lib/dates/duration';
 import { addWeeks, getWeekEnd } from '@/lib/ministry/week';
 import { sumBy } from '@/lib/numbers/arithmetic';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
-import { WeekPager } from './WeekPager';
+import { NEIGHBOUR_WEEK_COUNT, WeekPager } from './WeekPager';
 
 interface WeekStripProps {
   /** The first day of today's week. */
@@ -29,8 +30,13 @@ export function WeekStrip(props: WeekStripProps) {
   const { formatDateRange } = useLocalization();
   const weekStart = addWeeks(currentWeek, weekOffset);
   const weekEnd = getWeekEnd(weekStart);
+  const title = formatDateRange(weekStart, weekEnd);
+  useAnnouncement(title);
   // The neighbouring weeks are read too, as a swipe shows them before they are selected.
-  const { data: entries = [] } = useDayEntries(addWeeks(weekStart, -1), addWeeks(weekEnd, 1));
+  const { data: entries = [] } = useDayEntries(
+    addWeeks(weekStart, -NEIGHBOUR_WEEK_COUNT),
+    addWeeks(weekEnd, NEIGHBOUR_WEEK_COUNT)
+  );
   const weekMinutes = sumBy(
     entries.filter(({ date }) => weekStart <= date && date <= weekEnd),
     (entry) => entry.minutes
@@ -39,8 +45,8 @@ export function WeekStrip(props: WeekStripProps) {
   return (
     <View>
       <View style={styles.header}>
-        <View aria-live="polite" style={layout.fill}>
-          <AppText variant="smallStrong">{formatDateRange(weekStart, weekEnd)}</AppText>
+        <View style={layout.fill}>
+          <AppText variant="smallStrong">{title}</AppText>
           <AppText variant="caption" color="textSecondary">
             {t('ministry.weekTotal', { duration: formatDuration(weekMinutes) })}
           </AppText>

@@ -12,7 +12,7 @@ import { formatDuration } from '@/lib/dates/duration';
 import { formatGoal, formatPaceStanding, formatRemaining } from '@/lib/ministry/progress-text';
 import { formatServiceYear } from '@/lib/ministry/service-year';
 import type { YearSummary } from '@/lib/ministry/year-summary';
-import { layout } from '@/theme/layout';
+import { inheritLineHeight, layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 
 export function YearCard({ year }: { year: YearSummary }) {
@@ -41,7 +41,7 @@ export function YearCard({ year }: { year: YearSummary }) {
         <AppText variant="figureSmall">
           {formatDuration(progress.countedMinutes)}{' '}
           {progress.hasGoal && (
-            <AppText variant="small" color="textSecondary">
+            <AppText variant="small" color="textSecondary" style={inheritLineHeight}>
               {formatGoal(progress, t)}
             </AppText>
           )}

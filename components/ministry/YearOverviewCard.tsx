@@ -9,7 +9,7 @@ import { formatDuration } from '@/lib/dates/duration';
 import { formatGoal, formatRemaining } from '@/lib/ministry/progress-text';
 import { formatServiceYear } from '@/lib/ministry/service-year';
 import type { YearSummary } from '@/lib/ministry/year-summary';
-import { layout } from '@/theme/layout';
+import { inheritLineHeight, layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 import { PaceText } from './PaceText';
 import { YearChart } from './YearChart';
@@ -34,7 +34,9 @@ export function YearOverviewCard({ year, onStep }: YearOverviewCardProps) {
         />
         <AppText variant="figureLarge" align="center">
           {formatDuration(progress.countedMinutes)}{' '}
-          <AppText color="textSecondary">{formatGoal(progress, t)}</AppText>
+          <AppText color="textSecondary" style={inheritLineHeight}>
+            {formatGoal(progress, t)}
+          </AppText>
         </AppText>
         {progress.hasGoal && (
           <AppText

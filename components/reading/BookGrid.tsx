@@ -10,7 +10,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useLocalization } from '@/contexts/app-contexts';
-import { useStagedItems } from '@/hooks/reading/use-staged-items';
+import { useStagedItems } from '@/hooks/use-staged-items';
 import {
   type Book,
   type ChapterReference,

@@ -1,7 +1,7 @@
 import { useLocalization, useToday } from '@/contexts/app-contexts';
 import { useStartChapterQuiz } from '@/hooks/quiz/use-quiz';
 import { useMarkChapters } from '@/hooks/reading/use-reading-progress';
-import { useStagedItems } from '@/hooks/reading/use-staged-items';
+import { useStagedItems } from '@/hooks/use-staged-items';
 import { getAssignment, toChapterIndexSet } from '@/lib/reading/assignment';
 import {
   type BookCode,

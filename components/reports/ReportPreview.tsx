@@ -14,7 +14,7 @@ export function ReportPreview({ draft }: { draft: ReportDraft }) {
   return (
     <>
       <Card isTinted style={{ borderBottomRightRadius: 6 }}>
-        <AppText selectable style={{ lineHeight: 26 }}>
+        <AppText selectable>
           <AppText variant="bodyStrong">{message.slice(0, headingLength)}</AppText>
           {message.slice(headingLength)}
         </AppText>

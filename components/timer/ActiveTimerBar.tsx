@@ -3,6 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { PressableOpacity } from '@/components/ui/PressableOpacity';
@@ -24,7 +25,7 @@ export function ActiveTimerBar() {
   const toggleType = session.state === 'running' ? 'pause' : 'resume';
   return (
     <View style={styles.bar}>
-      <View style={[layout.column, layout.row, styles.content]}>
+      <DoubleTapGuard style={[layout.column, layout.row, styles.content]}>
         <PressableOpacity
           accessibilityHint={t('timer.open')}
           onPress={() => navigation.navigate('Timer')}
@@ -44,7 +45,7 @@ export function ActiveTimerBar() {
             onPress={() => timerCommand.mutate({ type: toggleType, sessionId: session.id })}
           />
         )}
-      </View>
+      </DoubleTapGuard>
     </View>
   );
 }

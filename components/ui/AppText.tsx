@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import { useTheme } from '@/theme/theme-context';
 import { type ColorName, type TextVariant, typography } from '@/theme/tokens';
 
@@ -18,6 +18,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   sectionTitle: 1.5,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
+const variantStyles = StyleSheet.create(typography);
 
 export function AppText({
   variant = 'body',
@@ -30,7 +31,7 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />
   );

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Modal, ScrollView, type TextInputInstance, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/theme/layout';
@@ -9,6 +9,12 @@ import { radii, spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonVariant } from './Button';
 
+/**
+ * `autoFocus` will not do: iOS then skips `selectTextOnFocus`, and Android shows no keyboard until
+ * the dialog's window has the focus.
+ */
+const FOCUS_DELAY_MS = 100;
+
 export interface DialogProps {
   title: string;
   message?: string;
@@ -16,6 +22,8 @@ export interface DialogProps {
   confirmLabel: string;
   confirmVariant?: ButtonVariant;
   cancelLabel?: string;
+  /** The field that gets the focus once the dialog is shown. */
+  fieldRef?: RefObject<TextInputInstance | null>;
   onConfirm(): void;
   /** Called by the cancel button and by Android's back button. */
   onCancel(): void;
@@ -35,6 +43,9 @@ export function Dialog(props: DialogProps) {
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      onShow={() => {
+        setTimeout(() => props.fieldRef?.current?.focus(), FOCUS_DELAY_MS);
+      }}
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { type TextInputInstance, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { type IntegerRange, parseIntegerInRange } from '@/lib/numbers/parse-integer';
 import { layout } from '@/theme/layout';
 import { AppText } from './AppText';
@@ -27,11 +28,13 @@ export function IntegerDialog({
 }: IntegerDialogProps) {
   const { t } = useTranslation();
   const [texts, setTexts] = useState(fields.map((field) => String(field.initialValue)));
+  const fieldRef = useRef<TextInputInstance>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const values = fields.map((field, index) => parseIntegerInRange(texts[index] ?? '', field.range));
   const validValues = values.filter((value) => value !== null);
   const areFieldsValid = validValues.length === fields.length;
   const combinedError = areFieldsValid ? findError?.(validValues) : null;
+  useAnnouncement((wasSubmitted && combinedError) || undefined);
 
   const submitValues = () => {
     setWasSubmitted(true);
@@ -43,6 +46,7 @@ export function IntegerDialog({
   return (
     <Dialog
       {...heading}
+      fieldRef={fieldRef}
       confirmLabel={t('common.done')}
       onConfirm={submitValues}
       onCancel={onClose}
@@ -54,7 +58,7 @@ export function IntegerDialog({
               label={field.label}
               value={texts[index] ?? ''}
               inputMode="numeric"
-              autoFocus={index === 0}
+              ref={index === 0 ? fieldRef : undefined}
               selectTextOnFocus
               errorMessage={
                 wasSubmitted && values[index] === null

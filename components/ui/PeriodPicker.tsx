@@ -2,6 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { layout } from '@/theme/layout';
 import type { TextVariant } from '@/theme/tokens';
 import { AppText } from './AppText';
@@ -24,6 +25,7 @@ export function PeriodPicker({
   onStep,
 }: PeriodPickerProps) {
   const { t } = useTranslation();
+  useAnnouncement(title);
   return (
     <View style={layout.row}>
       <IconButton
@@ -31,7 +33,7 @@ export function PeriodPicker({
         label={t(`common.previous.${unit}`)}
         onPress={() => onStep(-1)}
       />
-      <AppText aria-live="polite" variant={titleVariant} align="center" style={layout.fill}>
+      <AppText variant={titleVariant} align="center" style={layout.fill}>
         {title}
       </AppText>
       <IconButton

@@ -1,11 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, use, useState } from 'react';
+import { createContext, type ReactNode, use, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme-context';
 import { spacing } from '@/theme/tokens';
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+/** False during the first render of a new route. */
+export const IsContentReadyContext = createContext(true);
 
 interface ScreenProps {
   header?: ReactNode;
@@ -27,15 +31,18 @@ export function Screen({ header, footer, behavior = 'scroll', children }: Screen
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
 
+  const content = use(IsContentReadyContext) ? children : null;
   const contentStyle = [
     layout.column,
     styles.content,
     { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
   ];
   const footerView = footer ? (
-    <View style={[layout.column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}>
+    <DoubleTapGuard
+      style={[layout.column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+    >
       {footer}
-    </View>
+    </DoubleTapGuard>
   ) : null;
 
   return (
@@ -46,10 +53,13 @@ export function Screen({ header, footer, behavior = 'scroll', children }: Screen
       ]}
     >
       <View style={layout.column}>{header}</View>
+      {/* Taps persist for the dialogs within, whose touches pass through this scroll view. */}
       {behavior === 'scroll' && (
-        <ScrollView contentContainerStyle={contentStyle}>{children}</ScrollView>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
+          {content}
+        </ScrollView>
       )}
-      {behavior === 'fixed' && <View style={[layout.column, layout.fill]}>{children}</View>}
+      {behavior === 'fixed' && <View style={[layout.column, layout.fill]}>{content}</View>}
       {behavior === 'form' ? (
         <>
           <KeyboardAwareScrollView
@@ -57,7 +67,7 @@ export function Screen({ header, footer, behavior = 'scroll', children }: Screen
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={contentStyle}
           >
-            {children}
+            {content}
           </KeyboardAwareScrollView>
           <KeyboardStickyView
             offset={{ opened: bottomInset }}

@@ -94,7 +94,7 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
         onClose();
       }}
     >
-      <BottomSheetScrollView>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
           aria-modal={isOpen}

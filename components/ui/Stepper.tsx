@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useOverlay } from '@/hooks/use-overlay';
 import type { IntegerRange } from '@/lib/numbers/parse-integer';
 import { layout } from '@/theme/layout';
@@ -21,6 +22,7 @@ export function Stepper(props: StepperProps) {
   const { t } = useTranslation();
   const dialog = useOverlay();
   const { label, value, range, onChange } = props;
+  useAnnouncement(String(value));
   return (
     <View style={styles.stepper}>
       <StepButton {...props} step={-1} />

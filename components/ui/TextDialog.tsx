@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
+import type { TextInputInstance, TextInputProps } from 'react-native';
 import { Dialog } from './Dialog';
 import { TextField } from './TextField';
 
@@ -17,13 +17,20 @@ interface TextDialogProps
 export function TextDialog({ title, initialText, onSave, onClose, ...field }: TextDialogProps) {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
+  const fieldRef = useRef<TextInputInstance>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const saveText = () => onSave(text.trim()).then(onClose, () => setHasFailed(true));
   return (
-    <Dialog title={title} confirmLabel={t('common.save')} onConfirm={saveText} onCancel={onClose}>
+    <Dialog
+      title={title}
+      fieldRef={fieldRef}
+      confirmLabel={t('common.save')}
+      onConfirm={saveText}
+      onCancel={onClose}
+    >
       <TextField
         {...field}
-        autoFocus
+        ref={fieldRef}
         value={text}
         errorMessage={hasFailed ? t('common.saveFailed') : undefined}
         onChangeText={setText}

@@ -1,11 +1,13 @@
-import { useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type Ref, useState } from 'react';
+import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { layout } from '@/theme/layout';
 import { createStylesHook, useTheme } from '@/theme/theme-context';
 import { radii, sizes, spacing, typography } from '@/theme/tokens';
 import { AppText } from './AppText';
 
 interface TextFieldProps extends TextInputProps {
+  ref?: Ref<TextInputInstance>;
   label: string;
   value: string;
   errorMessage?: string;
@@ -16,6 +18,7 @@ export function TextField({ label, errorMessage, style, ...inputProps }: TextFie
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
   const { multiline, maxLength, value } = inputProps;
   return (
     <View style={layout.tightStack}>

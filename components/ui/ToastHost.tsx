@@ -24,7 +24,10 @@ function ToastCard({ props: content, isVisible, hide }: ToastConfigParams<ToastC
   const styles = useStyles();
   const { kind, message, action } = content;
   return (
-    <View aria-hidden={!isVisible} style={[layout.column, styles.frame]}>
+    <View
+      aria-hidden={!isVisible}
+      style={[layout.column, styles.frame, !isVisible && styles.leaving]}
+    >
       <View style={styles.card}>
         <Icon {...KIND_ICONS[kind]} />
         <AppText variant="small" style={styles.message}>
@@ -55,6 +58,8 @@ export function ToastHost() {
 
 const useStyles = createStylesHook((colors) => ({
   frame: { paddingHorizontal: spacing.lg },
+  // On its way out a toast slides over the header, where it must not take the tap on Back.
+  leaving: { pointerEvents: 'none' },
   card: {
     minHeight: sizes.row,
     flexDirection: 'row',

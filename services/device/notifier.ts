@@ -14,12 +14,13 @@ Notifications.setNotificationHandler({
   }),
 });
 
-/** Android 13 and later report the `status` `denied` also before the first permission request. */
-function toPermissionStatus(
-  response: Notifications.NotificationPermissionsStatus
-): PermissionStatus {
-  if (response.granted) return response.status;
-  return response.canAskAgain ? 'undetermined' : 'denied';
+async function getPermissionStatus(): Promise<PermissionStatus> {
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (Platform.OS !== 'android' || granted) return status;
+  // Android answers alike before the first question and after one refusal. The channel tells the
+  // two apart, as it is created just before asking.
+  const wasAsked = (await Notifications.getNotificationChannelAsync(CHANNEL_ID)) !== null;
+  return wasAsked || !canAskAgain ? 'denied' : 'undetermined';
 }
 
 export const deviceNotifier: Notifier = {
@@ -40,8 +41,8 @@ export const deviceNotifier: Notifier = {
     });
   },
   cancelAllNotifications: Notifications.cancelAllScheduledNotificationsAsync,
-  getPermissionStatus: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
-  requestPermission: async () => toPermissionStatus(await Notifications.requestPermissionsAsync()),
+  getPermissionStatus,
+  requestPermission: async () => (await Notifications.requestPermissionsAsync()).status,
   subscribeToTaps(listener) {
     const reportTap = (response: Notifications.NotificationResponse | null) => {
       if (!response) return;

@@ -30,5 +30,6 @@ export const deviceLinks: Links = {
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const deviceNetwork: Network = {
-  isOffline: async () => (await NetInfo.fetch()).isConnected === false,
+  // `fetch` returns a cached state, which iOS does not update in the background.
+  isOffline: async () => (await NetInfo.refresh()).isConnected === false,
 };

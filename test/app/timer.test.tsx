@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { PagerProps } from '@/services/system/native-views';
 import type { FakeDevice } from '@/test/fakes/device';
 import { FakePager } from '@/test/fakes/FakePager';
@@ -140,4 +140,11 @@ test('runs although notifications are refused', async () => {
   await startTimer(device);
   expect(queryControl('Stop')).toBeOnTheScreen();
   expect(device.notifier.scheduled).toEqual([]);
+});
+
+test('keeps running when a double tap on the play button lands on Pause', async () => {
+  await launchApp(await createOnboardedDevice());
+  await fireEvent.press(await findControl('Start timer'));
+  await tapControl('Pause');
+  expect(queryControl(/Running/)).toBeOnTheScreen();
 });

@@ -6,12 +6,12 @@ import { FakePager } from '@/test/fakes/FakePager';
 import { FakeTimePicker } from '@/test/fakes/FakeTimePicker';
 
 const CONTROL_ROLES = /^(button|radio|switch|checkbox|tab|link)$/;
-const FLUSH_ROUND_COUNT = 4;
+const FLUSH_ROUND_COUNT = 5;
 
-/** Lets queued database work finish and the screens render its result. */
+/** Lets queued database work finish and the screens render its result and accept taps. */
 export async function flushUpdates(): Promise<void> {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(20));
+    await act(() => jest.advanceTimersByTimeAsync(90));
   }
 }
 
