@@ -5,7 +5,7 @@ import type { Settings } from '@/lib/settings/settings';
 import type { AppContext } from '@/services/app-services';
 import { createRequiredContext } from './required-context';
 
-export interface Localization extends DateFormatter {
+interface Localization extends DateFormatter {
   locale: Locale;
   regionCode: string | null;
   firstWeekday: Weekday;

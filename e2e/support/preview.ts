@@ -5,7 +5,7 @@ import type { Locale } from '@/lib/settings/locale';
 import { getI18n } from '@/locales/i18n';
 
 /** Thursday, 14 January 2027, 9:15 in Berlin. */
-export const START_TIME = new Date('2027-01-14T09:15:00+01:00');
+const START_TIME = new Date('2027-01-14T09:15:00+01:00');
 
 export interface PreviewOptions {
   /** Sample names joined by commas. Without it, the preview starts as after an install. */

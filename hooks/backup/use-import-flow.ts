@@ -10,7 +10,7 @@ import { type ImportMode, importBackup, previewImport } from '@/services/backup/
 import { requestPermissionOnce } from '@/services/notifications/notification-service';
 import { showImportedToast } from './import-toasts';
 
-export type ImportStage =
+type ImportStage =
   | { name: 'checking' | 'importing'; fraction: number }
   | { name: 'preview'; preview: ImportPreview }
   | { name: 'rejected'; problem: BackupProblem };

@@ -10,7 +10,7 @@ import { findControl, flushUpdates, launchApp, tapControl } from './app-driver';
 import { seedPlan, seedReads } from './bible-seed';
 import { createOnboardedDevice, type OnboardedOptions } from './seed';
 
-export interface ReaderOptions extends OnboardedOptions {
+interface ReaderOptions extends OnboardedOptions {
   /** Saved now. `{}` is a continuous one-year plan. */
   plan?: Partial<PlanChoices>;
   /** Marked after the plan was saved. */
