@@ -52,5 +52,8 @@ function createAppProject(platform) {
 
 module.exports = {
   projects: [nodeProject, createAppProject('ios'), createAppProject('android')],
+  maxWorkers: '100%',
+  // A worker that has loaded React Native takes longer than the default 500 ms to exit.
+  workerGracefulExitTimeout: 10_000,
   testTimeout: 120_000,
 };

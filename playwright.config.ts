@@ -8,6 +8,7 @@ const runningPreviewUrl = process.env.PREVIEW_URL;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 90_000,

@@ -1,5 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { BookSummary } from '@/components/reading/BookSummary';
@@ -30,7 +30,6 @@ export function BookScreen({ route }: ScreenProps<'Book'>) {
   const query = useReadingProgress();
   const quizzedChapters = useQuizzedChapters().data ?? [];
   const [tapMode, setTapMode] = useState<TapMode>('mark');
-  const gridTapMode = useDeferredValue(tapMode);
   const chapterSheet = useOverlay<ChapterReference>();
   const wholeBookSheet = useOverlay();
 
@@ -69,7 +68,7 @@ export function BookScreen({ route }: ScreenProps<'Book'>) {
               bookCode={bookCode}
               progress={progress}
               quizzedChapters={quizzedChapters}
-              tapMode={gridTapMode}
+              tapMode={tapMode}
               onOpen={chapterSheet.open}
             />
             <AppText variant="caption" color="textSecondary" align="center">

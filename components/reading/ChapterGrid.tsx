@@ -1,3 +1,4 @@
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useLocalization, useToday } from '@/contexts/app-contexts';
 import { useStartChapterQuiz } from '@/hooks/quiz/use-quiz';
 import { useMarkChapters } from '@/hooks/reading/use-reading-progress';
@@ -45,6 +46,15 @@ export function ChapterGrid(props: ChapterGridProps) {
       undoSubject: formatChapter(reference, locale),
     });
 
+  // A new mode applies to taps at once. The tiles' roles follow in a background render.
+  const tileTapMode = useDeferredValue(tapMode);
+  const tapModeRef = useRef(tapMode);
+  useEffect(() => {
+    tapModeRef.current = tapMode;
+  }, [tapMode]);
+  const handleTap = (reference: ChapterReference, isRead: boolean) =>
+    tapModeRef.current === 'mark' ? toggleChapter(reference, isRead) : onOpen(reference);
+
   return (
     <TileGrid>
       {chapters.map((reference) => {
@@ -54,11 +64,11 @@ export function ChapterGrid(props: ChapterGridProps) {
             key={index}
             {...reference}
             width={tileWidth}
-            tapMode={tapMode}
+            tapMode={tileTapMode}
             isRead={readIndexes.has(index)}
             isQuizzed={quizzedIndexes.has(index)}
             isAssignedToday={assignedIndexes.has(index)}
-            onToggle={toggleChapter}
+            onTap={handleTap}
             onOpen={onOpen}
             onQuiz={startQuiz}
           />

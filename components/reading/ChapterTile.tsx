@@ -21,7 +21,7 @@ interface ChapterTileProps extends ChapterReference {
   isRead: boolean;
   isQuizzed: boolean;
   isAssignedToday: boolean;
-  onToggle(reference: ChapterReference, isRead: boolean): void;
+  onTap(reference: ChapterReference, isRead: boolean): void;
   onOpen(reference: ChapterReference): void;
   onQuiz(reference: ChapterReference, isRead: boolean): void;
 }
@@ -29,7 +29,7 @@ interface ChapterTileProps extends ChapterReference {
 /** The props are primitives and stable callbacks, so that a toggle renders one tile only. */
 export const ChapterTile = memo(function ChapterTile(props: ChapterTileProps) {
   const { bookCode, chapter, width, tapMode, isRead, isQuizzed, isAssignedToday } = props;
-  const { onToggle, onOpen, onQuiz } = props;
+  const { onTap, onOpen, onQuiz } = props;
   const styles = useStyles();
   const { t } = useTranslation();
   const { locale } = useLocalization();
@@ -47,7 +47,7 @@ export const ChapterTile = memo(function ChapterTile(props: ChapterTileProps) {
       role={isCheckbox ? 'checkbox' : 'button'}
       aria-checked={isCheckbox ? isRead : undefined}
       aria-label={label.filter(Boolean).join(', ')}
-      onPress={() => (isCheckbox ? onToggle(reference, isRead) : onOpen(reference))}
+      onPress={() => onTap(reference, isRead)}
       onOpen={() => onOpen(reference)}
       onQuiz={() => onQuiz(reference, isRead)}
       style={[
