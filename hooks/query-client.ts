@@ -11,7 +11,13 @@ declare module '@tanstack/react-query' {
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      queries: {
+        networkMode: 'always',
+        staleTime: Infinity,
+        retry: false,
+        // The default tracks only what has been read, and staged content reads `status` late.
+        notifyOnChangeProps: ['data', 'status'],
+      },
       mutations: { networkMode: 'always' },
     },
   });

@@ -41,7 +41,7 @@ export function AchievementsScreen() {
                   </AppText>
                 </View>
                 <Divider />
-                <View style={layout.row}>
+                <View style={layout.spreadRow}>
                   <Statistic value={cycle} label={t('quiz.achievements.cycle')} />
                   <Statistic value={quizzedChapterCount} label={t('quiz.achievements.quizzed')} />
                   <Statistic value={streakDayCount} label={t('quiz.achievements.streakDays')} />

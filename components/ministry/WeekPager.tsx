@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/app-contexts';
 import { useScaledSize } from '@/hooks/use-scaled-size';
@@ -14,16 +14,34 @@ const PAGES_PER_SIDE = 12;
 /** Android reports a swipe only once it has settled, so quick swipes run ahead by a few pages. */
 export const NEIGHBOUR_WEEK_COUNT = 3;
 
-function WeekDays({ weekStart, entries }: { weekStart: IsoDate; entries: readonly DayEntry[] }) {
-  return listWeekDates(weekStart).map((date) => (
-    <DayCell
-      key={date}
-      date={date}
-      entry={entries.find((entry) => entry.date === date)}
-      variant="week"
-    />
-  ));
+interface WeekPageProps {
+  currentWeek: IsoDate;
+  offset: number;
+  isVisible: boolean;
+  /** Null for a page that is too far away to be drawn. */
+  entries: readonly DayEntry[] | null;
 }
+
+const WeekPage = memo(function WeekPage({
+  currentWeek,
+  offset,
+  isVisible,
+  entries,
+}: WeekPageProps) {
+  return (
+    <View collapsable={false} aria-hidden={!isVisible} style={styles.page}>
+      {entries &&
+        listWeekDates(addWeeks(currentWeek, offset)).map((date) => (
+          <DayCell
+            key={date}
+            date={date}
+            entry={entries.find((entry) => entry.date === date)}
+            variant="week"
+          />
+        ))}
+    </View>
+  );
+});
 
 interface WeekPagerProps {
   currentWeek: IsoDate;
@@ -35,7 +53,11 @@ interface WeekPagerProps {
 export function WeekPager({ currentWeek, weekOffset, entries, onOffsetChange }: WeekPagerProps) {
   const { Pager } = useServices();
   const height = useScaledSize(78, DAY_CELL_MAX_FONT_SCALE);
-  const neighbourCount = useDeferredValue(NEIGHBOUR_WEEK_COUNT, 0);
+  // The pages around the visible one follow in a background render.
+  const settledOffset = useDeferredValue<number | null>(weekOffset, null);
+  const hasDays = (offset: number) =>
+    offset === weekOffset ||
+    (settledOffset !== null && Math.abs(offset - settledOffset) <= NEIGHBOUR_WEEK_COUNT);
   const [centerOffset, setCenterOffset] = useState(weekOffset);
   if (Math.abs(weekOffset - centerOffset) >= PAGES_PER_SIDE) setCenterOffset(weekOffset);
 
@@ -50,16 +72,13 @@ export function WeekPager({ currentWeek, weekOffset, entries, onOffsetChange }: 
         onPageChange={(pageIndex) => onOffsetChange(firstOffset + pageIndex)}
       >
         {offsets.map((offset) => (
-          <View
+          <WeekPage
             key={offset}
-            collapsable={false}
-            aria-hidden={offset !== weekOffset}
-            style={styles.page}
-          >
-            {Math.abs(offset - weekOffset) <= neighbourCount && (
-              <WeekDays weekStart={addWeeks(currentWeek, offset)} entries={entries} />
-            )}
-          </View>
+            currentWeek={currentWeek}
+            offset={offset}
+            isVisible={offset === weekOffset}
+            entries={hasDays(offset) ? entries : null}
+          />
         ))}
       </Pager>
     </View>

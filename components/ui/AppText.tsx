@@ -16,6 +16,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   pageTitle: 1.4,
   question: 1.5,
   sectionTitle: 1.5,
+  heading: 1.7,
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 const variantStyles = StyleSheet.create(typography);

@@ -3,7 +3,7 @@ import type { PagerProps } from '@/services/system/native-views';
 
 const MIN_SWIPE_DISTANCE = 40;
 
-/** Shows one page and turns it on a horizontal drag, by mouse or finger. */
+/** Keeps all pages mounted, as the native pager does, and turns them on a horizontal drag, by mouse or finger. */
 export function PreviewPager({ pageIndex, onPageChange, children }: PagerProps) {
   const startXRef = useRef(0);
   const wasSwipedRef = useRef(false);
@@ -23,7 +23,11 @@ export function PreviewPager({ pageIndex, onPageChange, children }: PagerProps) 
         wasSwipedRef.current = false;
       }}
     >
-      {children[pageIndex]}
+      {children.map((page, index) => (
+        <div key={page.key} hidden={index !== pageIndex} style={{ height: '100%' }}>
+          {page}
+        </div>
+      ))}
     </div>
   );
 }

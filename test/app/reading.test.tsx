@@ -6,6 +6,7 @@ import {
   bringToForeground,
   findControl,
   flushUpdates,
+  launchApp,
   queryControl,
   tapControl,
 } from '@/test/support/app-driver';
@@ -176,4 +177,12 @@ describe('the end of a cycle', () => {
     await act(() => database.write(DATA_TOPICS, (sql) => insertChapterReads(sql, 1, reads)));
     expect(await findControl('Start a new cycle')).toBeOnTheScreen();
   });
+});
+
+test('offers Retry when the reading progress cannot be read', async () => {
+  const device = await createReaderDevice();
+  await launchApp(device);
+  device.connection.shouldFail = (statement) => statement.includes('FROM chapterReads');
+  await tapControl('Bible');
+  expect(queryControl('Retry')).toBeOnTheScreen();
 });
