@@ -10,10 +10,12 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Statistic } from '@/components/ui/Statistic';
 import { useAchievements } from '@/hooks/quiz/use-achievements';
+import { useScaledSize } from '@/hooks/use-scaled-size';
 import { layout } from '@/theme/layout';
 
 export function AchievementsScreen() {
   const { t } = useTranslation();
+  const statisticWidth = useScaledSize(72);
   const query = useAchievements();
   return (
     <Screen header={<ScreenHeader title={t('quiz.achievements.title')} />}>
@@ -42,9 +44,21 @@ export function AchievementsScreen() {
                 </View>
                 <Divider />
                 <View style={layout.spreadRow}>
-                  <Statistic value={cycle} label={t('quiz.achievements.cycle')} />
-                  <Statistic value={quizzedChapterCount} label={t('quiz.achievements.quizzed')} />
-                  <Statistic value={streakDayCount} label={t('quiz.achievements.streakDays')} />
+                  <Statistic
+                    flexBasis={statisticWidth}
+                    value={cycle}
+                    label={t('quiz.achievements.cycle')}
+                  />
+                  <Statistic
+                    flexBasis={statisticWidth}
+                    value={quizzedChapterCount}
+                    label={t('quiz.achievements.quizzed')}
+                  />
+                  <Statistic
+                    flexBasis={statisticWidth}
+                    value={streakDayCount}
+                    label={t('quiz.achievements.streakDays')}
+                  />
                 </View>
               </Card>
               {earnedCount === 0 && (

@@ -6,10 +6,12 @@ interface StatisticProps {
   value: string | number;
   label: string;
   align?: 'left' | 'center';
+  /** The width below which it moves to the next line. By default, that of its unwrapped text. */
+  flexBasis?: number;
 }
 
 /** A figure above its caption. Several share a row evenly. */
-export function Statistic({ value, label, align = 'center' }: StatisticProps) {
+export function Statistic({ value, label, align = 'center', flexBasis }: StatisticProps) {
   const { t } = useTranslation();
   const text = typeof value === 'number' ? t('common.number', { value }) : value;
   return (
@@ -17,7 +19,7 @@ export function Statistic({ value, label, align = 'center' }: StatisticProps) {
       accessible
       role="group"
       aria-label={t('common.labelledValue', { label, value: text })}
-      style={{ flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' }}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis, alignSelf: 'flex-start' }}
     >
       <AppText variant="figureSmall" align={align}>
         {text}

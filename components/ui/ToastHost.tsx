@@ -48,7 +48,11 @@ function ToastCard({ props: content, isVisible, hide }: ToastConfigParams<ToastC
   );
 }
 
-const TOAST_CONFIG: ToastConfig = { card: (params) => <ToastCard {...params} /> };
+const TOAST_CONFIG: ToastConfig = {
+  card: (params) => <ToastCard {...params} />,
+  // Until the first toast, the library would mount its own empty one, wider than a small phone.
+  success: () => null,
+};
 
 /** Toasts appear below the header, so that they never cover the way back. */
 export function ToastHost() {
