@@ -33,7 +33,7 @@ export function ServiceYearScreen({ route, navigation }: ScreenProps<'ServiceYea
       icon={Share}
       label={t('reports.pdf.button')}
       aria-label={t('reports.pdf.export')}
-      disabled={exportPdf.isPending}
+      disabled={!yearSummary.data || exportPdf.isPending}
       onPress={() => yearSummary.data && exportPdf.mutate(yearSummary.data)}
       style={{ paddingRight: spacing.md }}
     />
