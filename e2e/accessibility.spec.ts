@@ -7,6 +7,9 @@ import { openScene } from './support/scene';
 const CONTROL_SELECTOR =
   '[role=button], [role=radio], [role=switch], [role=checkbox], [role=tab], [role=link], input';
 
+/** Text that is still fading in has too little contrast, so a finding has to persist. */
+const POLL_OPTIONS = { timeout: 30_000 };
+
 async function listSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   return violations
@@ -29,8 +32,8 @@ for (const scene of SCENES) {
   test(`${scene.name} is accessible in both themes`, async ({ page }) => {
     await openScene(page, scene, 'en');
     expect(await listSmallTargets(page)).toEqual([]);
-    expect(await listSeriousViolations(page)).toEqual([]);
+    await expect.poll(() => listSeriousViolations(page), POLL_OPTIONS).toEqual([]);
     await page.emulateMedia({ colorScheme: 'dark' });
-    expect(await listSeriousViolations(page)).toEqual([]);
+    await expect.poll(() => listSeriousViolations(page), POLL_OPTIONS).toEqual([]);
   });
 }

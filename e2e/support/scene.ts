@@ -15,9 +15,19 @@ export function waitForTransitions(page: Page): Promise<void> {
   return page.waitForTimeout(TRANSITION_MS);
 }
 
+/** Runs in the page. Long timeouts never fire, so that a toast stays for as long as it is examined. */
+function suspendLongTimeouts() {
+  const startTimeout = window.setTimeout;
+  Object.assign(window, {
+    setTimeout: (handler: TimerHandler, delayMs = 0, ...args: unknown[]) =>
+      delayMs >= 2000 ? 0 : startTimeout(handler, delayMs, ...args),
+  });
+}
+
 export async function openScene(page: Page, scene: Scene, locale: Locale): Promise<void> {
   const preview = await openPreview(page, scene, locale);
   await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 });
+  await page.evaluate(suspendLongTimeouts);
   await scene.prepare?.(preview);
   await waitForTransitions(page);
 }
