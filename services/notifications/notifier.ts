@@ -6,7 +6,7 @@ export interface Notifier {
   scheduleNotification(id: string, triggerAt: Date, title: string, body: string): Promise<void>;
   /** Cancels everything that is scheduled, reminders and the timer notice alike. */
   cancelAllNotifications(): Promise<void>;
-  /** `undetermined` while the system would still show its permission dialog. */
+  /** `undetermined` until the user has answered the permission dialog once. */
   getPermissionStatus(): Promise<PermissionStatus>;
   requestPermission(): Promise<PermissionStatus>;
   /**
