@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -8,15 +9,14 @@ import { BusyIndicator } from './BusyIndicator';
 
 export function ImportProgress({ label, fraction }: { label: string; fraction: number }) {
   const { t } = useTranslation();
+  useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label]);
   return (
     <Card style={layout.stack}>
       <View style={layout.row}>
         <BusyIndicator />
-        <AppText aria-live="polite" style={layout.fill}>
-          {label}
-        </AppText>
+        <AppText style={layout.fill}>{label}</AppText>
         <AppText variant="figureSmall" color="textSecondary">
-          {t('ministry.goal.percent', { percent: Math.floor(fraction * 100) })}
+          {t('common.percent', { percent: Math.floor(fraction * 100) })}
         </AppText>
       </View>
       <ProgressBar fraction={fraction} />

@@ -28,7 +28,7 @@ export function YearCard({ year }: { year: YearSummary }) {
       <ProgressRing fraction={progress.fraction} size={58} thickness={6}>
         {progress.hasGoal ? (
           <AppText variant="captionStrong" maxFontSizeMultiplier={1}>
-            {t('ministry.goal.percent', { percent: Math.floor(progress.fraction * 100) })}
+            {t('common.percent', { percent: Math.floor(progress.fraction * 100) })}
           </AppText>
         ) : (
           <Icon icon={ChartColumn} color="accentText" />

@@ -52,7 +52,7 @@ function AssignmentSummary({ assignment }: { assignment: Assignment }) {
           ) : (
             <AppText variant="captionStrong" maxFontSizeMultiplier={1.1}>
               {isLong
-                ? t('reading.percent', { percent: Math.floor(fraction * 100) })
+                ? t('common.percent', { percent: Math.floor(fraction * 100) })
                 : `${readCount}/${chapters.length}`}
             </AppText>
           )}

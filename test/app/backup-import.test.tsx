@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { listDates } from '@/lib/dates/calendar';
 import { ALL_CHAPTERS } from '@/lib/reading/books';
 import { createFakeDevice } from '@/test/fakes/device';
@@ -33,6 +34,15 @@ test('acceptance 10: the last chapter of a restored backup leads to cycle 2', as
   await tapControl('Achievements');
   expect(screen.getByLabelText('Reading cycle: 2')).toBeOnTheScreen();
   expect(screen.getByLabelText('Points: 30')).toBeOnTheScreen();
+});
+
+test('a screen reader is told that a slow file is being checked', async () => {
+  const device = await createDeviceWith({});
+  device.filePicker.selectedFile = { sizeBytes: 1, readBytes: () => new Promise(() => undefined) };
+  await launchApp(device);
+  await tapControl('Settings');
+  await tapControl('Import backup');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Checking the file…');
 });
 
 test('acceptance 12: an export restores entries, plans and points after a reinstall', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createFakeDevice } from '@/test/fakes/device';
 import { findControl, launchApp, tapControl, typeText } from '@/test/support/app-driver';
 import { openBibleTab, performAccessibilityAction } from '@/test/support/bible-driver';
@@ -39,6 +40,18 @@ test('the preview shows the pace and the end date', async () => {
   await tapControl('2 years');
   expect(screen.getByText('1–2 chapters a day')).toBeOnTheScreen();
   expect(screen.getByText('From today until 12 January 2029')).toBeOnTheScreen();
+});
+
+test('a screen reader is told the new pace', async () => {
+  await openPlanSetup();
+  await tapControl('2 years');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1–2 chapters a day');
+});
+
+test('the book order lists all 66 books', async () => {
+  await openPlanSetup();
+  await openBookOrder();
+  expect(await findControl('Position 66: Revelation')).toBeOnTheScreen();
 });
 
 test('a custom length is saved', async () => {
