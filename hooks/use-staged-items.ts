@@ -1,6 +1,14 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
-/** The first `initialCount` of `items` on mount, and all of them after a background render. */
-export function useStagedItems<Item>(items: readonly Item[], initialCount: number): Item[] {
-  return items.slice(0, useDeferredValue(Infinity, initialCount));
+/**
+ * The first `batchSize` of `items`, and as many more with each background render. Mounting a long
+ * list in one commit would block taps and scrolling.
+ */
+export function useStagedItems<Item>(items: readonly Item[], batchSize: number): Item[] {
+  const [stagedCount, setStagedCount] = useState(batchSize);
+  const itemCount = items.length;
+  useEffect(() => {
+    if (stagedCount < itemCount) startTransition(() => setStagedCount(stagedCount + batchSize));
+  }, [stagedCount, itemCount, batchSize]);
+  return items.slice(0, stagedCount);
 }

@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { MonthRow } from '@/components/ministry/MonthRow';
+import { MonthList } from '@/components/ministry/MonthList';
 import { MonthSheet } from '@/components/ministry/MonthSheet';
 import { YearOverviewCard } from '@/components/ministry/YearOverviewCard';
 import { YearTotals } from '@/components/ministry/YearTotals';
@@ -45,11 +45,7 @@ export function ServiceYearScreen({ route, navigation }: ScreenProps<'ServiceYea
         {(year) => (
           <>
             <YearOverviewCard year={year} onStep={(step) => setServiceYear(serviceYear + step)} />
-            <ListSection>
-              {year.months.map((summary) => (
-                <MonthRow key={summary.month} summary={summary} onPress={monthSheet.open} />
-              ))}
-            </ListSection>
+            <MonthList months={year.months} onPress={monthSheet.open} />
             <YearTotals year={year} />
             {getFirstMonth(serviceYear) < currentMonth && (
               <ListSection>

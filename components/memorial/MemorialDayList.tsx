@@ -13,7 +13,7 @@ import { layout } from '@/theme/layout';
 import { sizes, spacing } from '@/theme/tokens';
 import { PassageRow } from './PassageRow';
 
-const INITIAL_DAY_COUNT = 3;
+const DAY_BATCH_SIZE = 3;
 const PART_ICONS = { sunrise: Sunrise, sunset: Sunset };
 
 interface MemorialDaySectionProps {
@@ -38,12 +38,14 @@ function MemorialDaySection({ day, readPassageIds }: MemorialDaySectionProps) {
         <ListSection key={part}>
           <View style={[layout.row, styles.part]}>
             <Icon icon={PART_ICONS[part]} color="accentText" />
-            <AppText variant="smallStrong" style={layout.fill}>
-              {t(`memorial.part.${part}`)}
-            </AppText>
-            <AppText variant="caption" color="textSecondary">
-              {t('memorial.nisanDay', { day: nisanDay })}
-            </AppText>
+            <View style={[layout.fill, layout.spreadRow]}>
+              <AppText variant="smallStrong" style={layout.shrink}>
+                {t(`memorial.part.${part}`)}
+              </AppText>
+              <AppText variant="caption" color="textSecondary">
+                {t('memorial.nisanDay', { day: nisanDay })}
+              </AppText>
+            </View>
           </View>
           {passages.map((passage) => (
             <PassageRow
@@ -64,8 +66,8 @@ interface MemorialDayListProps {
 }
 
 export function MemorialDayList({ days, readPassageIds }: MemorialDayListProps) {
-  const visibleDays = useStagedItems(days, INITIAL_DAY_COUNT);
-  return visibleDays.map((day) => (
+  const stagedDays = useStagedItems(days, DAY_BATCH_SIZE);
+  return stagedDays.map((day) => (
     <MemorialDaySection key={day.date} day={day} readPassageIds={readPassageIds} />
   ));
 }

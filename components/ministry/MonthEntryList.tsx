@@ -17,7 +17,7 @@ import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 import type { MonthEntriesProps } from './MonthGrid';
 
-const INITIAL_ENTRY_COUNT = 4;
+const ENTRY_BATCH_SIZE = 6;
 
 function EntryRow({ entry }: { entry: DayEntry }) {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ function EntryRow({ entry }: { entry: DayEntry }) {
 
 export function MonthEntryList({ summary, entries }: MonthEntriesProps) {
   const { t } = useTranslation();
-  const visibleEntries = useStagedItems(entries, INITIAL_ENTRY_COUNT);
+  const stagedEntries = useStagedItems(entries, ENTRY_BATCH_SIZE);
   const { declaredMinutes } = summary.report;
   return (
     <>
@@ -69,7 +69,7 @@ export function MonthEntryList({ summary, entries }: MonthEntriesProps) {
         />
       ) : (
         <ListSection title={t('ministry.calendar.entries')}>
-          {visibleEntries.map((entry) => (
+          {stagedEntries.map((entry) => (
             <EntryRow key={entry.date} entry={entry} />
           ))}
         </ListSection>

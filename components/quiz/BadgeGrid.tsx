@@ -26,8 +26,7 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }) {
   const formatDetail = ({ isEarned, earnedAt, progress }: BadgeStatus) => {
     if (!isEarned) return t('reading.fraction', { ...progress });
     if (!earnedAt) return t('quiz.badge.earned');
-    const date = toLocalDate(earnedAt);
-    return `${formatDate(date, 'shortDayMonth')} ${date.slice(0, 4)}`;
+    return formatDate(toLocalDate(earnedAt), 'shortDate');
   };
   const formatStatus = (badge: BadgeStatus) => {
     if (!badge.isEarned) return t('quiz.badge.locked', { ...badge.progress });
@@ -64,7 +63,11 @@ export function BadgeGrid({ badges }: { badges: readonly BadgeStatus[] }) {
             </View>
             {!isEarned && (
               <View style={styles.progress}>
-                <ProgressBar fraction={progress.current / progress.target} height={4} />
+                <ProgressBar
+                  fraction={progress.current / progress.target}
+                  height={4}
+                  isAnimated={false}
+                />
               </View>
             )}
           </Card>

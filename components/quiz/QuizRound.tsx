@@ -106,12 +106,12 @@ export function QuizRound({
 
   return (
     <Screen
-      key={question.id}
       behavior="fixed"
       header={<ScreenHeader title={title} closeIcon={X} action={pointsTag} />}
       footer={footer}
     >
       <QuestionView
+        key={question.id}
         question={question}
         questionIndex={visibleIndex}
         questionCount={questions.length}

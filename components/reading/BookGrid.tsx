@@ -1,18 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import Check from 'lucide-react-native/icons/check';
-import { memo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '@/components/ui/AppText';
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
+import { View } from 'react-native';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useLocalization } from '@/contexts/app-contexts';
 import { useStagedItems } from '@/hooks/use-staged-items';
 import {
-  type Book,
   type ChapterReference,
   GREEK_BOOKS,
   HEBREW_BOOKS,
@@ -20,10 +13,10 @@ import {
 } from '@/lib/reading/books';
 import { countChaptersByBook } from '@/lib/reading/progress';
 import { layout } from '@/theme/layout';
-import { radii, spacing } from '@/theme/tokens';
+import { BookTile } from './BookTile';
 import { TileGrid, useTileWidth } from './TileGrid';
 
-const INITIAL_TILE_COUNT = 12;
+const TILE_BATCH_SIZE = 12;
 const DIVISION_NAMES = ['hebrew', 'greek'] as const;
 type DivisionName = (typeof DIVISION_NAMES)[number];
 
@@ -33,39 +26,29 @@ const DIVISIONS = {
   greek: { books: GREEK_BOOKS, minTileWidth: 140 },
 };
 
-interface BookTileProps {
-  book: Book;
-  readCount: number;
-  width: number;
+interface DivisionTilesProps {
+  division: DivisionName;
+  reads: readonly ChapterReference[];
 }
 
-const BookTile = memo(function BookTile({ book, readCount, width }: BookTileProps) {
-  const { t } = useTranslation();
-  const { locale } = useLocalization();
-  const navigation = useNavigation();
-  const name = book.names[locale];
-  const isComplete = readCount === book.chapterCount;
-  const value = t('reading.book.progress', { readCount, count: book.chapterCount });
+function DivisionTiles({ division, reads }: DivisionTilesProps) {
+  const { books, minTileWidth } = DIVISIONS[division];
+  const stagedBooks = useStagedItems(books, TILE_BATCH_SIZE);
+  const tileWidth = useTileWidth(minTileWidth);
+  const readCounts = countChaptersByBook(reads);
   return (
-    <Card
-      isTinted={isComplete}
-      aria-label={t('common.labelledValue', { label: name, value })}
-      onPress={() => navigation.navigate('Book', { bookCode: book.code })}
-      style={[styles.tile, { width }]}
-    >
-      <AppText variant="smallStrong" style={styles.name}>
-        {name}
-      </AppText>
-      <View style={[layout.spreadRow, styles.count]}>
-        <AppText variant="caption" color="textSecondary">
-          {t('reading.fraction', { current: readCount, target: book.chapterCount })}
-        </AppText>
-        {isComplete && <Icon icon={Check} color="accentText" size={14} strokeWidth={2.25} />}
-      </View>
-      <ProgressBar fraction={readCount / book.chapterCount} height={4} />
-    </Card>
+    <TileGrid>
+      {stagedBooks.map((book) => (
+        <BookTile
+          key={book.code}
+          book={book}
+          readCount={readCounts[book.code] ?? 0}
+          width={tileWidth}
+        />
+      ))}
+    </TileGrid>
   );
-});
+}
 
 interface BookGridProps {
   reads: readonly ChapterReference[];
@@ -77,10 +60,8 @@ export function BookGrid({ reads, suggestedDivision }: BookGridProps) {
   const { t } = useTranslation();
   const [pickedDivision, setPickedDivision] = useState<DivisionName>();
   const division = pickedDivision ?? suggestedDivision;
-  const { books, minTileWidth } = DIVISIONS[division];
-  const visibleBooks = useStagedItems(books, INITIAL_TILE_COUNT);
-  const tileWidth = useTileWidth(minTileWidth);
-  const readCounts = countChaptersByBook(reads);
+  // The control shows a new division at once, and its tiles follow in a background render.
+  const tileDivision = useDeferredValue(division);
   return (
     <>
       <View style={layout.tightStack}>
@@ -99,22 +80,7 @@ export function BookGrid({ reads, suggestedDivision }: BookGridProps) {
         selectedValue={division}
         onSelect={setPickedDivision}
       />
-      <TileGrid>
-        {visibleBooks.map((book) => (
-          <BookTile
-            key={book.code}
-            book={book}
-            readCount={readCounts[book.code] ?? 0}
-            width={tileWidth}
-          />
-        ))}
-      </TileGrid>
+      <DivisionTiles key={tileDivision} division={tileDivision} reads={reads} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { padding: 10, borderRadius: radii.control },
-  name: { flexGrow: 1, fontSize: 13 },
-  count: { columnGap: 0, marginBottom: spacing.sm },
-});

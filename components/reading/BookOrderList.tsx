@@ -1,5 +1,4 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -9,15 +8,17 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { PressableOpacity } from '@/components/ui/PressableOpacity';
 import { Sheet } from '@/components/ui/Sheet';
-import { Skeleton } from '@/components/ui/Skeleton';
 import { useLocalization, useServices } from '@/contexts/app-contexts';
 import { useOverlay } from '@/hooks/use-overlay';
 import { useScaledSize } from '@/hooks/use-scaled-size';
+import { useStagedItems } from '@/hooks/use-staged-items';
 import { type BookMove, listBookMoves, moveBook } from '@/lib/reading/book-order';
 import { type BookCode, getBookName } from '@/lib/reading/books';
 import { layout } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme-context';
 import { radii, sizes, spacing } from '@/theme/tokens';
+
+const ROW_BATCH_SIZE = 11;
 
 interface BookOrderRowProps {
   bookCode: BookCode;
@@ -74,8 +75,7 @@ export function BookOrderList({ bookOrder, onChange }: BookOrderListProps) {
   const scrollableRef = useAnimatedRef<Animated.ScrollView>();
   const moveSheet = useOverlay<BookCode>();
   const sheetBookCode = moveSheet.value;
-  // Mounting 66 draggable rows would hold back the screen's first frame.
-  const isListMounted = useDeferredValue(true, false);
+  const stagedOrder = useStagedItems(bookOrder, ROW_BATCH_SIZE);
 
   const applyMove = (bookCode: BookCode, { targetIndex }: BookMove) => {
     moveSheet.close();
@@ -91,30 +91,23 @@ export function BookOrderList({ bookOrder, onChange }: BookOrderListProps) {
       <AppText variant="small" color="textSecondary">
         {t('reading.order.hint')}
       </AppText>
-      {isListMounted ? (
-        <Sortable.Grid
-          customHandle
-          data={bookOrder}
-          rowGap={spacing.sm}
-          overDrag="vertical"
-          activeItemScale={1.02}
-          inactiveItemOpacity={1}
-          dragActivationDelay={0}
-          scrollableRef={scrollableRef}
-          onDragStart={() => haptics.playSelection()}
-          onDragEnd={({ data }) => onChange(data)}
-          renderItem={({ item, index }) => (
-            <BookOrderRow
-              bookCode={item}
-              index={index}
-              onPress={moveSheet.open}
-              onMove={applyMove}
-            />
-          )}
-        />
-      ) : (
-        <Skeleton blockHeights={Array(12).fill(sizes.row)} />
-      )}
+
+      <Sortable.Grid
+        customHandle
+        data={stagedOrder}
+        itemEntering={null}
+        rowGap={spacing.sm}
+        overDrag="vertical"
+        activeItemScale={1.02}
+        inactiveItemOpacity={1}
+        dragActivationDelay={0}
+        scrollableRef={scrollableRef}
+        onDragStart={() => haptics.playSelection()}
+        onDragEnd={({ data }) => onChange([...data, ...bookOrder.slice(data.length)])}
+        renderItem={({ item, index }) => (
+          <BookOrderRow bookCode={item} index={index} onPress={moveSheet.open} onMove={applyMove} />
+        )}
+      />
       {sheetBookCode && (
         <Sheet
           isOpen={moveSheet.isOpen}

@@ -16,7 +16,7 @@ import { ChapterTile, type TapMode } from './ChapterTile';
 import { TileGrid, useTileWidth } from './TileGrid';
 
 const MIN_TILE_WIDTH = 56;
-const INITIAL_TILE_COUNT = 40;
+const TILE_BATCH_SIZE = 40;
 
 interface ChapterGridProps {
   bookCode: BookCode;
@@ -33,7 +33,7 @@ export function ChapterGrid(props: ChapterGridProps) {
   const markChapters = useMarkChapters();
   const startQuiz = useStartChapterQuiz();
   const tileWidth = useTileWidth(MIN_TILE_WIDTH, 1.25);
-  const chapters = useStagedItems(listBookChapters(bookCode), INITIAL_TILE_COUNT);
+  const chapters = useStagedItems(listBookChapters(bookCode), TILE_BATCH_SIZE);
 
   const readIndexes = toChapterIndexSet(progress.reads);
   const quizzedIndexes = toChapterIndexSet(quizzedChapters);

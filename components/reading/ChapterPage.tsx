@@ -10,7 +10,7 @@ import Animated, {
 import { AppText } from '@/components/ui/AppText';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { StatusView } from '@/components/ui/StatusView';
-import { useLocalization, useSettings } from '@/contexts/app-contexts';
+import { useLocalization } from '@/contexts/app-contexts';
 import { useChapterBlocks } from '@/hooks/reading/use-chapter-text';
 import { type ChapterReference, formatChapter } from '@/lib/reading/books';
 import { splitChapterSections } from '@/lib/reading/chapter-sections';
@@ -18,7 +18,7 @@ import { formatPassage, isVerseInPassage, type Passage } from '@/lib/reading/pas
 import { TRANSLATIONS } from '@/lib/reading/translations';
 import { createStylesHook } from '@/theme/theme-context';
 import { spacing } from '@/theme/tokens';
-import { ScriptureBlock } from './ScriptureBlock';
+import { ScriptureSection } from './ScriptureSection';
 
 const SKELETON_LINE_HEIGHTS = Array<number>(14).fill(18);
 /** The text that stays visible above a passage. */
@@ -34,7 +34,6 @@ export function ChapterPage({ reference, passage }: ChapterPageProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { locale } = useLocalization();
-  const { readerFontSize } = useSettings();
   const query = useChapterBlocks(reference);
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrolledFraction = useSharedValue(0);
@@ -90,9 +89,7 @@ export function ChapterPage({ reference, passage }: ChapterPageProps) {
           />
         )}
         {[...sections.entries()].map(([sectionIndex, { isInPassage, blocks }]) => {
-          const content = [...blocks.entries()].map(([blockIndex, block]) => (
-            <ScriptureBlock key={blockIndex} block={block} fontSize={readerFontSize} />
-          ));
+          const content = <ScriptureSection blocks={blocks} isStaged={!passage} />;
           if (!passage || !isInPassage) return <View key={sectionIndex}>{content}</View>;
           return (
             <View

@@ -1,16 +1,13 @@
-import Check from 'lucide-react-native/icons/check';
-import Star from 'lucide-react-native/icons/star';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
 import { useLocalization } from '@/contexts/app-contexts';
 import { type ChapterReference, formatChapter } from '@/lib/reading/books';
 import { layout } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme-context';
-import { radii, spacing } from '@/theme/tokens';
+import { radii } from '@/theme/tokens';
 import { ChapterPressable } from './ChapterPressable';
+import { TileMark } from './TileMark';
 
 /** What a tap on a tile does. */
 export type TapMode = 'mark' | 'open';
@@ -62,9 +59,7 @@ export const ChapterTile = memo(function ChapterTile(props: ChapterTileProps) {
         {chapter}
       </AppText>
       {isRead && (
-        <View style={styles.mark}>
-          <Icon icon={isQuizzed ? Star : Check} color={color} size={12} strokeWidth={2.5} />
-        </View>
+        <TileMark kind={isQuizzed ? 'quizzed' : 'read'} color={color} style={styles.mark} />
       )}
     </ChapterPressable>
   );
@@ -80,5 +75,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   assigned: { borderWidth: 2, borderColor: colors.progress },
   read: { borderWidth: 1, borderColor: colors.accent, backgroundColor: colors.accent },
-  mark: { position: 'absolute', top: spacing.xs, right: spacing.xs + 1 },
+  mark: { position: 'absolute', top: 2, right: 6, fontSize: 11 },
 }));

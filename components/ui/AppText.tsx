@@ -1,5 +1,5 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useTheme } from '@/theme/theme-context';
+import { createStylesHook } from '@/theme/theme-context';
 import { type ColorName, type TextVariant, typography } from '@/theme/tokens';
 
 export interface AppTextProps extends TextProps {
@@ -20,6 +20,14 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
 };
 const DEFAULT_MAX_FONT_SCALE = 2;
 const variantStyles = StyleSheet.create(typography);
+const alignmentStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+const useColorStyles = createStylesHook((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }]))
+);
 
 export function AppText({
   variant = 'body',
@@ -28,11 +36,11 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? DEFAULT_MAX_FONT_SCALE}
-      style={[variantStyles[variant], { color: colors[color], textAlign: align }, style]}
+      style={[variantStyles[variant], colorStyles[color], align && alignmentStyles[align], style]}
       {...textProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '@/theme/theme-context';
 import { type ColorName, sizes } from '@/theme/tokens';
 
@@ -19,8 +19,15 @@ export function Icon({
 }: IconProps) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Glyph color={colors[color]} size={size} strokeWidth={strokeWidth} />
-    </View>
+    <Glyph
+      aria-hidden
+      color={colors[color]}
+      size={size}
+      strokeWidth={strokeWidth}
+      style={styles.glyph}
+    />
   );
 }
+
+// The defaults of a View, which an SVG lacks in a browser.
+const styles = StyleSheet.create({ glyph: { position: 'relative', flexShrink: 0 } });

@@ -31,19 +31,21 @@ export function Screen({ header, footer, behavior = 'scroll', children }: Screen
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
 
-  const content = use(IsContentReadyContext) ? children : null;
+  const isContentReady = use(IsContentReadyContext);
+  const content = isContentReady && children;
   const contentStyle = [
     layout.column,
     styles.content,
     { paddingBottom: spacing.lg + (footer ? 0 : bottomInset) },
   ];
-  const footerView = footer ? (
-    <DoubleTapGuard
-      style={[layout.column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
-    >
-      {footer}
-    </DoubleTapGuard>
-  ) : null;
+  const footerView =
+    isContentReady && footer ? (
+      <DoubleTapGuard
+        style={[layout.column, styles.footer, { paddingBottom: bottomInset + spacing.md }]}
+      >
+        {footer}
+      </DoubleTapGuard>
+    ) : null;
 
   return (
     <View

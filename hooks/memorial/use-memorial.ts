@@ -1,6 +1,10 @@
 import { useToday } from '@/contexts/app-contexts';
 import { useDatabaseQuery, useServiceMutation } from '@/hooks/use-database';
-import { getMemorialSchedule, type MemorialSchedule } from '@/lib/memorial/schedule';
+import {
+  getMemorialSchedule,
+  getMemorialYear,
+  type MemorialSchedule,
+} from '@/lib/memorial/schedule';
 import {
   listReadPassageIds,
   markPassage,
@@ -12,7 +16,7 @@ export function useMemorialSchedule(): MemorialSchedule {
 }
 
 export function useReadPassageIds() {
-  const { year } = useMemorialSchedule();
+  const year = getMemorialYear(useToday());
   return useDatabaseQuery({
     queryKey: ['readPassageIds', year],
     topics: ['memorial'],
@@ -21,7 +25,7 @@ export function useReadPassageIds() {
 }
 
 export function useMarkPassage() {
-  const { year } = useMemorialSchedule();
+  const year = getMemorialYear(useToday());
   return useServiceMutation((context, mark: Omit<PassageMark, 'year'>) => {
     context.haptics.playSelection();
     return markPassage(context, { ...mark, year });

@@ -29,6 +29,7 @@ const ENGLISH_PATTERNS = {
   shortDayMonth: 'D MMM',
   weekdayDayMonth: 'dddd, D MMMM',
   fullDate: 'D MMMM YYYY',
+  shortDate: 'D MMM YYYY',
 };
 
 type DateStyle = keyof typeof ENGLISH_PATTERNS;
@@ -40,6 +41,7 @@ const MONTH_FIRST_PATTERNS: Patterns = {
   shortDayMonth: 'MMM D',
   weekdayDayMonth: 'dddd, MMMM D',
   fullDate: 'MMMM D, YYYY',
+  shortDate: 'MMM D, YYYY',
 };
 
 const PATTERNS: Record<Locale, Patterns> = {
@@ -52,6 +54,7 @@ const PATTERNS: Record<Locale, Patterns> = {
     shortDayMonth: 'D. MMM',
     weekdayDayMonth: 'dddd, D. MMMM',
     fullDate: 'D. MMMM YYYY',
+    shortDate: 'D. MMM YYYY',
   },
   fr: {
     ...COMMON_PATTERNS,
@@ -60,6 +63,7 @@ const PATTERNS: Record<Locale, Patterns> = {
     shortDayMonth: 'Do MMM',
     weekdayDayMonth: 'dddd Do MMMM',
     fullDate: 'Do MMMM YYYY',
+    shortDate: 'Do MMM YYYY',
   },
 };
 

@@ -51,11 +51,19 @@ function getYear(date: IsoDate): number {
   return Number(date.slice(0, 4));
 }
 
-/** The schedule for the year of `today`, or for the most recent bundled year if that is missing. */
-export function getMemorialSchedule(today: IsoDate): MemorialSchedule {
-  const memorialDate = MEMORIAL_DATES.reduce((selectedDate, date) =>
+function getMemorialDate(today: IsoDate): IsoDate {
+  return MEMORIAL_DATES.reduce((selectedDate, date) =>
     getYear(date) <= getYear(today) ? date : selectedDate
   );
+}
+
+/** The year of `today`, or the most recent bundled year if that is missing. */
+export function getMemorialYear(today: IsoDate): number {
+  return getYear(getMemorialDate(today));
+}
+
+export function getMemorialSchedule(today: IsoDate): MemorialSchedule {
+  const memorialDate = getMemorialDate(today);
   const year = getYear(memorialDate);
   const days = memorialData.days.map(({ dayOffset, parts }) => ({
     date: addDays(memorialDate, dayOffset),

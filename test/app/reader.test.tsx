@@ -1,4 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import type { ChapterBlock } from '@/lib/reading/chapter-text';
+import { TRANSLATIONS } from '@/lib/reading/translations';
 import type { FakeDevice } from '@/test/fakes/device';
 import { findControl, flushUpdates, tapControl } from '@/test/support/app-driver';
 import { launchBibleTab, openBibleTab } from '@/test/support/bible-driver';
@@ -25,6 +27,28 @@ test('acceptance 11: an uncached chapter in airplane mode shows the message and 
   await openReader(enableAirplaneMode);
   expect(screen.getByText('Text unavailable offline')).toBeOnTheScreen();
   expect(await findControl('Retry')).toBeOnTheScreen();
+});
+
+test('a long poem is shown down to its last line', async () => {
+  const blocks = Array.from(
+    { length: 176 },
+    (_, index): ChapterBlock => ({
+      type: 'poetryLine',
+      verse: index + 1,
+      text: `Line ${index + 1}`,
+      indent: 0,
+      isVerseStart: true,
+      isStanzaStart: false,
+    })
+  );
+  await openReader(({ chapterSource }) => {
+    chapterSource.fetchChapter = async (locale, reference) => ({
+      ...reference,
+      translationId: TRANSLATIONS[locale].id,
+      blocks,
+    });
+  });
+  expect(screen.getByText(/Line 176$/)).toBeOnTheScreen();
 });
 
 test('Retry shows the text once the device is online', async () => {

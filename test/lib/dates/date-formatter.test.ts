@@ -18,6 +18,16 @@ test.each([
   expect(dates.formatDateRange(startDate, endDate)).toBe(expected);
 });
 
+test.each([
+  ['en', 'GB', '14 Feb 2027'],
+  ['en', 'US', 'Feb 14, 2027'],
+  ['de', 'DE', '14. Feb. 2027'],
+  ['fr', 'FR', '14 févr. 2027'],
+] as const)('writes a short date in %s-%s as "%s"', (locale, regionCode, expected) => {
+  const dates = createDateFormatter(locale, { regionCode, uses24HourClock: true });
+  expect(dates.formatDate('2027-02-14', 'shortDate')).toBe(expected);
+});
+
 test('follows the 12-hour clock of the device', () => {
   const dates = createDateFormatter('en', { regionCode: 'US', uses24HourClock: false });
   expect(dates.formatTime(new Date('2027-01-14T21:15'))).toBe('9:15 PM');
