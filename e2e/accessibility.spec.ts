@@ -7,6 +7,8 @@ import { openScene } from './support/scene';
 const CONTROL_SELECTOR =
   '[role=button], [role=radio], [role=switch], [role=checkbox], [role=tab], [role=link], input';
 
+const SMALLEST_PHONE = { width: 320, height: 568 };
+
 /** Text that is still fading in has too little contrast, so a finding has to persist. */
 const POLL_OPTIONS = { timeout: 30_000 };
 
@@ -35,5 +37,7 @@ for (const scene of SCENES) {
     await expect.poll(() => listSeriousViolations(page), POLL_OPTIONS).toEqual([]);
     await page.emulateMedia({ colorScheme: 'dark' });
     await expect.poll(() => listSeriousViolations(page), POLL_OPTIONS).toEqual([]);
+    await page.setViewportSize(SMALLEST_PHONE);
+    await expect.poll(() => listSmallTargets(page)).toEqual([]);
   });
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackupPrompt } from '@/components/backup/BackupPrompt';
 import { EarlierTotalsPrompt } from '@/components/ministry/EarlierTotalsPrompt';
@@ -27,7 +27,8 @@ export function HomeScreen() {
   const [weekOffset, setWeekOffset] = useState(0);
   const currentWeek = getWeekStart(today, firstWeekday);
   const month = getMonthOfWeek(addWeeks(currentWeek, weekOffset), today);
-  const overview = useMonthOverview(month);
+  // The week strip moves at once, and the cards follow in a background render.
+  const overview = useMonthOverview(useDeferredValue(month));
 
   const header = (
     <TabHeader
@@ -55,7 +56,7 @@ export function HomeScreen() {
       <QueryContent query={overview} skeletonHeights={[250, 90]}>
         {({ year, summary }) => (
           <>
-            <MonthCard key={summary.month} summary={summary} />
+            <MonthCard summary={summary} />
             <ReportPrompt />
             <YearCard year={year} />
             <EarlierTotalsPrompt year={year} />

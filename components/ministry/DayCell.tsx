@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -7,22 +8,24 @@ import { useLocalization, useToday } from '@/contexts/app-contexts';
 import { useIsCompact } from '@/hooks/use-is-compact';
 import { getDayOfMonth, type IsoDate } from '@/lib/dates/calendar';
 import { formatDuration } from '@/lib/dates/duration';
-import type { DayEntry } from '@/lib/ministry/day-entry';
 import { layout } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme-context';
 import { radii, sizes } from '@/theme/tokens';
 
 /** Seven cells share the screen's width, which limits how far their text can grow. */
 export const DAY_CELL_MAX_FONT_SCALE = 1.2;
+/** The margin that leaves seven touch targets their width on a 320-point screen. */
+export const COMPACT_WEEK_MARGIN = 6;
 
 interface DayCellProps {
   date: IsoDate;
-  entry: DayEntry | undefined;
+  /** Undefined for a day without an entry. */
+  minutes: number | undefined;
   /** `week` adds the weekday, a frame and "0h"; `month` is the calendar's plainer cell. */
   variant: 'week' | 'month';
 }
 
-export function DayCell({ date, entry, variant }: DayCellProps) {
+export const DayCell = memo(function DayCell({ date, minutes, variant }: DayCellProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,13 +33,14 @@ export function DayCell({ date, entry, variant }: DayCellProps) {
   const isToday = date === useToday();
   const isCompact = useIsCompact();
   const isInWeek = variant === 'week';
-  const duration = formatDuration(entry?.minutes ?? 0);
+  const hasEntry = minutes !== undefined;
+  const duration = formatDuration(minutes ?? 0);
   const dateLabel = formatDateTitle(date, 'weekdayDayMonth');
   const weekday = formatDateTitle(date, 'shortWeekday');
   // The name repeats the visible text, for voice control; the hint has the full date.
   const label = isInWeek ? `${weekday} ${getDayOfMonth(date)}` : getDayOfMonth(date);
   const textProps = { maxFontSizeMultiplier: DAY_CELL_MAX_FONT_SCALE };
-  const durationColor = entry ? 'accentText' : 'textSecondary';
+  const durationColor = hasEntry ? 'accentText' : 'textSecondary';
 
   return (
     <PressableOpacity
@@ -50,7 +54,7 @@ export function DayCell({ date, entry, variant }: DayCellProps) {
           layout.centered,
           styles.cell,
           isInWeek && styles.framed,
-          entry && styles.logged,
+          hasEntry && styles.logged,
           isToday && styles.today,
         ]}
       >
@@ -67,19 +71,19 @@ export function DayCell({ date, entry, variant }: DayCellProps) {
           {getDayOfMonth(date)}
         </AppText>
         <AppText
-          variant={entry ? 'captionStrong' : 'caption'}
+          variant={hasEntry ? 'captionStrong' : 'caption'}
           color={isToday ? 'onAccent' : durationColor}
           numberOfLines={1}
           adjustsFontSizeToFit
           style={isCompact && styles.compactDuration}
           {...textProps}
         >
-          {isInWeek || entry ? duration : ' '}
+          {isInWeek || hasEntry ? duration : ' '}
         </AppText>
       </View>
     </PressableOpacity>
   );
-}
+});
 
 const useStyles = createStylesHook((colors) => ({
   // The gap between cells is part of the touch target.

@@ -18,6 +18,12 @@ import { PaceText } from './PaceText';
 
 const RING_MAX_FONT_SCALE = 1.4;
 
+/** Plays when the goal is reached in front of the user, not for one that was reached before. */
+function GoalCelebration({ isReached, radius }: { isReached: boolean; radius: number }) {
+  const [wasReachedOnMount] = useState(isReached);
+  return isReached && !wasReachedOnMount && <Celebration radius={radius} />;
+}
+
 /** The centre of a pioneer's month card. */
 export function MonthGoalFigures({ summary }: { summary: MonthSummary }) {
   const { t } = useTranslation();
@@ -25,13 +31,16 @@ export function MonthGoalFigures({ summary }: { summary: MonthSummary }) {
   const pace = getMonthPace(summary, useToday());
   const ringSize = useScaledSize(124, RING_MAX_FONT_SCALE);
   const textWidth = useScaledSize(110);
-  const [wasReachedOnMount] = useState(progress.isReached);
   const countedCreditMinutes = progress.countedMinutes - summary.fieldMinutes;
 
   return (
     <View style={styles.figures}>
       <View style={layout.centered}>
-        {progress.isReached && !wasReachedOnMount && <Celebration radius={ringSize * 0.8} />}
+        <GoalCelebration
+          key={summary.month}
+          isReached={progress.isReached}
+          radius={ringSize * 0.8}
+        />
         <ProgressRing fraction={progress.fraction} size={ringSize} thickness={11}>
           <AppText variant="figure">{formatDuration(progress.countedMinutes)}</AppText>
           <AppText
@@ -71,6 +80,12 @@ export function MonthGoalFigures({ summary }: { summary: MonthSummary }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.lg,
+  },
   text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Divider } from '@/components/ui/Divider';
 import { Statistic } from '@/components/ui/Statistic';
 import { useLocalization } from '@/contexts/app-contexts';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { getFirstDate, getMonth, getWeekStart, type IsoDate } from '@/lib/dates/calendar';
 import { formatDuration } from '@/lib/dates/duration';
 import type { DayEntry } from '@/lib/ministry/day-entry';
@@ -12,7 +13,7 @@ import type { MonthSummary } from '@/lib/ministry/month-summary';
 import { listWeekDates, listWeeksOfMonth } from '@/lib/ministry/week';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
-import { DAY_CELL_MAX_FONT_SCALE, DayCell } from './DayCell';
+import { COMPACT_WEEK_MARGIN, DAY_CELL_MAX_FONT_SCALE, DayCell } from './DayCell';
 
 export interface MonthEntriesProps {
   summary: MonthSummary;
@@ -22,16 +23,17 @@ export interface MonthEntriesProps {
 export function MonthGrid({ summary, entries }: MonthEntriesProps) {
   const { t } = useTranslation();
   const { firstWeekday, formatDateTitle } = useLocalization();
+  const isCompact = useIsCompact();
   const { month } = summary;
 
   const renderDay = (date: IsoDate) => {
     if (getMonth(date) !== month) return <View key={date} style={styles.emptyCell} />;
     const entry = entries.find((candidate) => candidate.date === date);
-    return <DayCell key={date} date={date} entry={entry} variant="month" />;
+    return <DayCell key={date} date={date} minutes={entry?.minutes} variant="month" />;
   };
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCompact && styles.edgeToEdge]}>
       <View aria-hidden style={styles.week}>
         {listWeekDates(getWeekStart(getFirstDate(month), firstWeekday)).map((date) => (
           <AppText
@@ -70,7 +72,13 @@ export function MonthGrid({ summary, entries }: MonthEntriesProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: 6, paddingVertical: spacing.md },
+  card: { gap: spacing.sm, paddingHorizontal: COMPACT_WEEK_MARGIN, paddingVertical: spacing.md },
+  edgeToEdge: {
+    marginHorizontal: -spacing.lg,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
   week: { flexDirection: 'row' },
   emptyCell: { flex: 1, padding: 2 },
 });

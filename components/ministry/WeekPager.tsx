@@ -1,12 +1,13 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/app-contexts';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import { useScaledSize } from '@/hooks/use-scaled-size';
 import type { IsoDate } from '@/lib/dates/calendar';
 import type { DayEntry } from '@/lib/ministry/day-entry';
 import { addWeeks, listWeekDates } from '@/lib/ministry/week';
 import { spacing } from '@/theme/tokens';
-import { DAY_CELL_MAX_FONT_SCALE, DayCell } from './DayCell';
+import { COMPACT_WEEK_MARGIN, DAY_CELL_MAX_FONT_SCALE, DayCell } from './DayCell';
 
 /** The pager holds this many weeks on each side and is centred again when it reaches an end. */
 const PAGES_PER_SIDE = 12;
@@ -28,14 +29,19 @@ const WeekPage = memo(function WeekPage({
   isVisible,
   entries,
 }: WeekPageProps) {
+  const isCompact = useIsCompact();
   return (
-    <View collapsable={false} aria-hidden={!isVisible} style={styles.page}>
+    <View
+      collapsable={false}
+      aria-hidden={!isVisible}
+      style={[styles.page, isCompact && styles.compactPage]}
+    >
       {entries &&
         listWeekDates(addWeeks(currentWeek, offset)).map((date) => (
           <DayCell
             key={date}
             date={date}
-            entry={entries.find((entry) => entry.date === date)}
+            minutes={entries.find((entry) => entry.date === date)?.minutes}
             variant="week"
           />
         ))}
@@ -88,4 +94,5 @@ export function WeekPager({ currentWeek, weekOffset, entries, onOffsetChange }: 
 const styles = StyleSheet.create({
   frame: { marginHorizontal: -spacing.lg },
   page: { width: '100%', height: '100%', flexDirection: 'row', paddingHorizontal: spacing.lg - 2 },
+  compactPage: { paddingHorizontal: COMPACT_WEEK_MARGIN },
 });

@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +9,7 @@ import { TextButton } from '@/components/ui/TextButton';
 import { useLocalization } from '@/contexts/app-contexts';
 import { useDayEntries } from '@/hooks/ministry/use-day-entries';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useIsCompact } from '@/hooks/use-is-compact';
 import type { IsoDate } from '@/lib/dates/calendar';
 import { formatDuration } from '@/lib/dates/duration';
 import { addWeeks, getWeekEnd } from '@/lib/ministry/week';
@@ -15,6 +17,16 @@ import { sumBy } from '@/lib/numbers/arithmetic';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 import { NEIGHBOUR_WEEK_COUNT, WeekPager } from './WeekPager';
+
+/** A header that wraps for some weeks would move the arrows away from under the finger. */
+const HEADER_MAX_FONT_SCALE = 1.5;
+
+function TodayButton({ onPress }: { onPress(): void }) {
+  const { t } = useTranslation();
+  const isCompact = useIsCompact();
+  const buttonProps = { label: t('common.today'), onPress };
+  return isCompact ? <IconButton icon={Undo2} {...buttonProps} /> : <TextButton {...buttonProps} />;
+}
 
 interface WeekStripProps {
   /** The first day of today's week. */
@@ -46,14 +58,18 @@ export function WeekStrip(props: WeekStripProps) {
     <View>
       <View style={styles.header}>
         <View style={layout.fill}>
-          <AppText variant="smallStrong">{title}</AppText>
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="smallStrong" maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}>
+            {title}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
+          >
             {t('ministry.weekTotal', { duration: formatDuration(weekMinutes) })}
           </AppText>
         </View>
-        {weekOffset !== 0 && (
-          <TextButton label={t('common.today')} onPress={() => onOffsetChange(0)} />
-        )}
+        {weekOffset !== 0 && <TodayButton onPress={() => onOffsetChange(0)} />}
         <IconButton
           icon={ChevronLeft}
           label={t('common.previous.week')}

@@ -77,6 +77,15 @@ describe('month card', () => {
     expect(screen.getByText('1:26 a day to finish')).toBeOnTheScreen();
   });
 
+  test('does not celebrate on turning back to a month whose goal was reached', async () => {
+    const device = await createOnboardedDevice({ role: 'auxiliary' });
+    await seedMonth(device, '2026-12', '30:00');
+    await launchApp(device);
+    await swipeWeeks('right', 2);
+    expect(screen.getByText('Goal reached')).toBeOnTheScreen();
+    expect(device.haptics.playSuccess).not.toHaveBeenCalled();
+  });
+
   test('celebrates once when a save reaches the goal', async () => {
     const device = await createOnboardedDevice({ role: 'auxiliary' });
     await seedMonth(device, '2027-01', '29:00');
