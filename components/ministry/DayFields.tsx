@@ -2,7 +2,7 @@ import HardHat from 'lucide-react-native/icons/hard-hat';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
@@ -38,6 +38,7 @@ export function DayFields({ values, offersCredit, onChange }: DayFieldsProps) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const isCompact = useIsCompact();
+  const { fontScale } = useWindowDimensions();
   const creditDialog = useOverlay();
 
   const addMinutes = (deltaMinutes: number) => {
@@ -66,7 +67,7 @@ export function DayFields({ values, offersCredit, onChange }: DayFieldsProps) {
               key={minutes}
               label={`+${formatAmount(minutes)}`}
               onPress={() => addMinutes(minutes)}
-              style={styles.chip}
+              style={[styles.chip, isCompact && fontScale > 1 && styles.halfWidth]}
             />
           ))}
         </View>
@@ -119,4 +120,5 @@ export function DayFields({ values, offersCredit, onChange }: DayFieldsProps) {
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
   chip: { flexGrow: 1, paddingHorizontal: 6 },
+  halfWidth: { flexBasis: '40%' },
 });

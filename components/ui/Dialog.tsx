@@ -54,7 +54,7 @@ export function Dialog(props: DialogProps) {
           contentContainerStyle={[styles.scrollContent, { paddingVertical: verticalPadding }]}
         >
           <View style={styles.panel}>
-            <AppText role="heading" variant="sectionTitle">
+            <AppText role="heading" variant="sectionTitle" maxFontSizeMultiplier={1.35}>
               {title}
             </AppText>
             {message !== undefined && <AppText color="textSecondary">{message}</AppText>}

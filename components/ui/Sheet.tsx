@@ -114,7 +114,13 @@ export function Sheet({ isOpen, title, subtitle, onClose, children }: SheetProps
                 </AppText>
               )}
             </View>
-            <IconButton icon={X} label={t('common.close')} variant="filled" onPress={onClose} />
+            <IconButton
+              icon={X}
+              label={t('common.close')}
+              variant="filled"
+              onPress={onClose}
+              style={styles.closeButton}
+            />
           </View>
           {children}
         </View>
@@ -143,5 +149,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.textSecondary,
     opacity: 0.4,
   },
+  closeButton: { alignSelf: 'flex-start' },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
 }));

@@ -48,5 +48,5 @@ export function Stepper(props: StepperProps) {
 
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: sizes.touchTarget + 4, minHeight: sizes.touchTarget },
+  value: { minWidth: sizes.touchTarget + 4, minHeight: sizes.touchTarget, paddingHorizontal: 6 },
 });
