@@ -3,7 +3,7 @@ import type { PagerProps } from '@/services/system/native-views';
 
 const MIN_SWIPE_DISTANCE = 40;
 
-/** Keeps all pages mounted, as the native pager does, and turns them on a horizontal drag, by mouse or finger. */
+/** Keeps all pages mounted, as the native pager does, and turns them on a horizontal drag. */
 export function PreviewPager({ pageIndex, onPageChange, children }: PagerProps) {
   const startXRef = useRef(0);
   const wasSwipedRef = useRef(false);

@@ -22,7 +22,8 @@ async function pickOwnBackup(preview: Preview, editData?: (userData: UserData) =
   const userData = JSON.parse((await downloadBackup(preview)).text);
   // The export's toast would cover the top of the sheet.
   await page.getByText(t('backup.export.created')).waitFor();
-  await page.clock.fastForward(10_000);
+  await page.reload();
+  await openSettings(preview);
   editData?.(userData);
   await pickText(preview, JSON.stringify(userData));
   await getControl(t('common.continue'))

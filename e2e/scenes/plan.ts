@@ -1,12 +1,7 @@
 import { openBookOrder, openPlanSetup } from '@/e2e/support/bible';
-import { matchPrefix, type Preview } from '@/e2e/support/preview';
+import { matchPrefix } from '@/e2e/support/preview';
 import type { Scene } from '@/e2e/support/scene';
 import { getBookName } from '@/lib/reading/books';
-
-async function openReminderTime({ t, tapControl }: Preview) {
-  await tapControl(t('settings.title'));
-  await tapControl(matchPrefix(t('notifications.settings.time')));
-}
 
 export const PLAN_SCENES: Scene[] = [
   {
@@ -38,12 +33,5 @@ export const PLAN_SCENES: Scene[] = [
         })
       );
     },
-  },
-  { name: 'reminder-time', sample: 'reminders', prepare: openReminderTime },
-  {
-    name: 'reminder-denied',
-    sample: 'reminders',
-    parameters: { notifications: 'denied' },
-    prepare: ({ t, tapControl }) => tapControl(t('settings.title')),
   },
 ];

@@ -11,6 +11,9 @@ async function openSetting(preview: Preview, title: string) {
 const openRoleHistory = (preview: Preview) =>
   openSetting(preview, preview.t('roles.history.title'));
 
+const chooseSunriseIcon = (preview: Preview) =>
+  openSetting(preview, preview.t('icons.name.sunrise'));
+
 export const SETTINGS_SCENES: Scene[] = [
   { name: 'onboarding-language' },
   { name: 'onboarding-name', prepare: ({ t, tapControl }) => tapControl(t('common.continue')) },
@@ -43,5 +46,23 @@ export const SETTINGS_SCENES: Scene[] = [
       await openRoleHistory(preview);
       await preview.tapControl(matchPrefix(preview.t('roles.name.auxiliary')));
     },
+  },
+  {
+    name: 'reminder-time',
+    sample: 'reminders',
+    prepare: (preview) => openSetting(preview, preview.t('notifications.settings.time')),
+  },
+  {
+    name: 'reminder-denied',
+    sample: 'reminders',
+    parameters: { notifications: 'denied' },
+    prepare: openSettings,
+  },
+  { name: 'app-icon', sample: 'pioneer', prepare: chooseSunriseIcon },
+  {
+    name: 'app-icon-refused',
+    sample: 'pioneer',
+    parameters: { iconChange: 'refused' },
+    prepare: chooseSunriseIcon,
   },
 ];

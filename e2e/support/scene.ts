@@ -28,6 +28,8 @@ export async function openScene(page: Page, scene: Scene, locale: Locale): Promi
   const preview = await openPreview(page, scene, locale);
   await expect(page.getByRole('button').first()).toBeVisible({ timeout: 60_000 });
   await page.evaluate(suspendLongTimeouts);
+  // For a scene that reloads the page.
+  await page.addInitScript(suspendLongTimeouts);
   await scene.prepare?.(preview);
   await waitForTransitions(page);
 }
