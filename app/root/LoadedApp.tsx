@@ -1,11 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { RootNavigator } from '@/app/navigation/RootNavigator';
 import { FailureScreen } from '@/app/screens/FailureScreen';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { ServicesContext, SettingsContext, TodayContext } from '@/contexts/app-contexts';
 import { invalidateTopics } from '@/hooks/query-client';
+import { SETTINGS_QUERY_KEY } from '@/hooks/settings/use-settings-mutations';
 import { useCurrentDate } from '@/hooks/use-current-date';
 import { getSettings } from '@/services/settings/settings-repository';
 import type { StartedApp } from '@/services/start-app';
@@ -20,11 +21,15 @@ export function LoadedApp({ context, settings: initialSettings }: StartedApp) {
   const queryClient = useQueryClient();
   const today = useCurrentDate(context);
   const { data: settings } = useQuery({
-    queryKey: ['settings'],
+    queryKey: SETTINGS_QUERY_KEY,
     queryFn: () => database.read(getSettings),
     initialData: initialSettings,
     meta: { topics: ['settings'] },
   });
+
+  // Either one renders every screen anew, so it follows its control in a background render.
+  const chosenLocale = useDeferredValue(settings.locale);
+  const appearance = useDeferredValue(settings.appearance);
 
   useEffect(
     () => database.subscribeToChanges((topics) => invalidateTopics(queryClient, topics)),
@@ -37,8 +42,8 @@ export function LoadedApp({ context, settings: initialSettings }: StartedApp) {
         <TodayContext value={today}>
           <PresentationProvider
             services={context}
-            chosenLocale={settings.locale}
-            appearance={settings.appearance}
+            chosenLocale={chosenLocale}
+            appearance={appearance}
           >
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <RootNavigator />

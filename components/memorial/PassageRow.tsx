@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CheckCircle } from '@/components/ui/CheckCircle';
@@ -11,7 +12,12 @@ import { formatPassage } from '@/lib/reading/passage';
 import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 
-export function PassageRow({ passage, isRead }: { passage: MemorialPassage; isRead: boolean }) {
+interface PassageRowProps {
+  passage: MemorialPassage;
+  isRead: boolean;
+}
+
+export const PassageRow = memo(function PassageRow({ passage, isRead }: PassageRowProps) {
   const { t } = useTranslation();
   const { locale } = useLocalization();
   const navigation = useNavigation();
@@ -40,7 +46,7 @@ export function PassageRow({ passage, isRead }: { passage: MemorialPassage; isRe
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginLeft: -spacing.md },

@@ -4,6 +4,7 @@ import { ListSection } from '@/components/ui/ListSection';
 import { StepperRow } from '@/components/ui/StepperRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextDialog } from '@/components/ui/TextDialog';
+import { useSettings } from '@/contexts/app-contexts';
 import { useMarkReportSent, useSaveMonthlyReport } from '@/hooks/reports/use-reports';
 import { useSaveSettings } from '@/hooks/settings/use-settings-mutations';
 import { useOverlay } from '@/hooks/use-overlay';
@@ -20,6 +21,7 @@ export function ReportOptions({ draft }: { draft: ReportDraft }) {
   const { t } = useTranslation();
   const saveReport = useSaveMonthlyReport();
   const markSent = useMarkReportSent();
+  const settings = useSettings();
   const saveSettings = useSaveSettings();
   const remarksDialog = useOverlay();
   const { summary, figures } = draft;
@@ -53,13 +55,13 @@ export function ReportOptions({ draft }: { draft: ReportDraft }) {
         {!isPioneer(summary.role) && (
           <SwitchRow
             title={t('reports.includeHours')}
-            isOn={draft.includesHours}
+            isOn={settings.reportIncludesPublisherHours}
             onToggle={(isOn) => saveSettings.mutate({ reportIncludesPublisherHours: isOn })}
           />
         )}
         <SwitchRow
           title={t('reports.includePlacements')}
-          isOn={draft.includesPlacements}
+          isOn={settings.reportIncludesPlacements}
           onToggle={(isOn) => saveSettings.mutate({ reportIncludesPlacements: isOn })}
         />
         <ListRow

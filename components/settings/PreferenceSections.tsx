@@ -39,7 +39,7 @@ export function PreferenceSections() {
       <Preference
         label={t('settings.language')}
         options={LOCALES.map((value) => ({ value, label: LOCALE_NAMES[value] }))}
-        selectedValue={localization.locale}
+        selectedValue={settings.locale ?? localization.locale}
         onSelect={(locale) => saveSettings({ locale })}
       />
       <Preference

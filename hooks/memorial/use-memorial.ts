@@ -1,5 +1,6 @@
 import { useToday } from '@/contexts/app-contexts';
-import { useDatabaseQuery, useServiceMutation } from '@/hooks/use-database';
+import { useDatabaseQuery } from '@/hooks/use-database';
+import { useOptimisticMutation } from '@/hooks/use-optimistic-mutation';
 import {
   getMemorialSchedule,
   getMemorialYear,
@@ -11,6 +12,8 @@ import {
   type PassageMark,
 } from '@/services/memorial/memorial-service';
 
+const getQueryKey = (year: number) => ['readPassageIds', year];
+
 export function useMemorialSchedule(): MemorialSchedule {
   return getMemorialSchedule(useToday());
 }
@@ -18,7 +21,7 @@ export function useMemorialSchedule(): MemorialSchedule {
 export function useReadPassageIds() {
   const year = getMemorialYear(useToday());
   return useDatabaseQuery({
-    queryKey: ['readPassageIds', year],
+    queryKey: getQueryKey(year),
     topics: ['memorial'],
     read: (sql) => listReadPassageIds(sql, year),
   });
@@ -26,8 +29,15 @@ export function useReadPassageIds() {
 
 export function useMarkPassage() {
   const year = getMemorialYear(useToday());
-  return useServiceMutation((context, mark: Omit<PassageMark, 'year'>) => {
-    context.haptics.playSelection();
-    return markPassage(context, { ...mark, year });
+  return useOptimisticMutation({
+    queryKey: getQueryKey(year),
+    predict(readPassageIds: string[], { passageId, isRead }: Omit<PassageMark, 'year'>) {
+      const otherIds = readPassageIds.filter((id) => id !== passageId);
+      return isRead ? [...otherIds, passageId] : otherIds;
+    },
+    run(context, mark) {
+      context.haptics.playSelection();
+      return markPassage(context, { ...mark, year });
+    },
   });
 }

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '@/contexts/app-contexts';
 import { showToast } from '@/hooks/show-toast';
 import { useDatabaseQuery, useServiceMutation } from '@/hooks/use-database';
+import { useOptimisticMutation } from '@/hooks/use-optimistic-mutation';
 import { excludeChapters, type ReadingProgress } from '@/lib/reading/progress';
 import {
   changeReadMarks,
@@ -32,27 +33,22 @@ interface MarkRequest extends ReadMarkChange {
   undoSubject?: string;
 }
 
-/** Shows a change at once, before it is stored. Marking the last chapter offers a new cycle. */
+/** Marking the last chapter offers a new cycle. */
 export function useMarkChapters(): (request: MarkRequest) => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const { clock } = useServices();
 
-  const { mutate: storeChange } = useServiceMutation(async (context, change: ReadMarkChange) => {
-    context.haptics.playSelection();
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<ReadingProgress>(
-      queryKey,
-      (progress) => progress && predictProgress(progress, change, context.clock.getNow())
-    );
-    try {
+  const { mutate: storeChange } = useOptimisticMutation({
+    queryKey,
+    predict: (progress: ReadingProgress, change: ReadMarkChange) =>
+      predictProgress(progress, change, clock.getNow()),
+    async run(context, change) {
+      context.haptics.playSelection();
       const result = await changeReadMarks(context, change);
       if (result.hasCompletedCycle) navigation.navigate('NewCycle');
       return result;
-    } catch (error) {
-      queryClient.invalidateQueries({ queryKey });
-      throw error;
-    }
+    },
   });
 
   return ({ undoSubject: subject, ...change }) =>

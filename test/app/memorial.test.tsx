@@ -13,6 +13,20 @@ test('the Bible tab counts the days to the Memorial', async () => {
   expect(screen.getByText('Monday, 22 March · in 67 days')).toBeOnTheScreen();
 });
 
+test('a tick shows before it is stored', async () => {
+  const device = await openMemorial();
+  device.database.read(() => new Promise(() => undefined));
+  await tapControl('Mark 14:3-9');
+  expect(await findControl('Mark 14:3-9')).toBeChecked();
+});
+
+test('a tick that cannot be stored is taken back', async () => {
+  const device = await openMemorial();
+  device.connection.shouldFail = (statement) => statement.includes('INTO memorialReads');
+  await tapControl('Mark 14:3-9');
+  expect(await findControl('Mark 14:3-9')).not.toBeChecked();
+});
+
 test('a ticked passage counts for its own year only', async () => {
   const device = await openMemorial();
   await tapControl('Mark 14:3-9');

@@ -122,6 +122,22 @@ describe('preferences', () => {
     expect(screen.getByLabelText('Rounding: 5 min')).toBeOnTheScreen();
   });
 
+  test('shows a choice before it is stored', async () => {
+    const device = await createOnboardedDevice();
+    await openSettings(device);
+    device.database.read(() => new Promise(() => undefined));
+    await tapControl('5 min');
+    expect(await findControl('5 min')).toBeChecked();
+  });
+
+  test('takes back a choice that cannot be stored', async () => {
+    const device = await createOnboardedDevice();
+    await openSettings(device);
+    device.connection.shouldFail = () => true;
+    await tapControl('5 min');
+    expect(await findControl('15 min')).toBeChecked();
+  });
+
   test('keeps the typed name when saving it fails', async () => {
     const device = await createOnboardedDevice();
     await openSettings(device);
