@@ -27,7 +27,7 @@ export function CalendarScreen({ route }: ScreenProps<'Calendar'>) {
         {(data) => (
           <>
             <MonthGrid {...data} />
-            <MonthEntryList {...data} />
+            <MonthEntryList key={data.summary.month} {...data} />
           </>
         )}
       </QueryContent>

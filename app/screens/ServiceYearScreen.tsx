@@ -3,7 +3,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { MonthList } from '@/components/ministry/MonthList';
+import { MonthRow } from '@/components/ministry/MonthRow';
 import { MonthSheet } from '@/components/ministry/MonthSheet';
 import { YearOverviewCard } from '@/components/ministry/YearOverviewCard';
 import { YearTotals } from '@/components/ministry/YearTotals';
@@ -17,6 +17,7 @@ import { useCurrentMonth, useYearSummary } from '@/hooks/ministry/use-summaries'
 import { useExportPdf } from '@/hooks/reports/use-reports';
 import { useOverlay } from '@/hooks/use-overlay';
 import type { IsoMonth } from '@/lib/dates/calendar';
+import { getMonthOfYear } from '@/lib/dates/calendar';
 import { getFirstMonth } from '@/lib/ministry/service-year';
 import { spacing } from '@/theme/tokens';
 
@@ -45,7 +46,15 @@ export function ServiceYearScreen({ route, navigation }: ScreenProps<'ServiceYea
         {(year) => (
           <>
             <YearOverviewCard year={year} onStep={(step) => setServiceYear(serviceYear + step)} />
-            <MonthList months={year.months} onPress={monthSheet.open} />
+            <ListSection>
+              {year.months.map((summary) => (
+                <MonthRow
+                  key={getMonthOfYear(summary.month)}
+                  summary={summary}
+                  onPress={monthSheet.open}
+                />
+              ))}
+            </ListSection>
             <YearTotals year={year} />
             {getFirstMonth(serviceYear) < currentMonth && (
               <ListSection>

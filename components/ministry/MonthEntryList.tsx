@@ -17,7 +17,7 @@ import { layout } from '@/theme/layout';
 import { spacing } from '@/theme/tokens';
 import type { MonthEntriesProps } from './MonthGrid';
 
-const ENTRY_BATCH_SIZE = 6;
+const ENTRY_BATCH_SIZE = 5;
 
 function EntryRow({ entry }: { entry: DayEntry }) {
   const { t } = useTranslation();

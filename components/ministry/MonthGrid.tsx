@@ -56,7 +56,7 @@ export function MonthGrid({ summary, entries }: MonthEntriesProps) {
         ))}
       </View>
       <Divider />
-      <View style={layout.spreadRow}>
+      <View style={[layout.spreadRow, isCompact && styles.inset]}>
         <Statistic value={formatDuration(summary.fieldMinutes)} label={t('common.hours')} />
         {summary.creditMinutes > 0 && (
           <Statistic
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     borderLeftWidth: 0,
     borderRightWidth: 0,
   },
+  inset: { paddingHorizontal: spacing.lg - COMPACT_WEEK_MARGIN },
   week: { flexDirection: 'row' },
   emptyCell: { flex: 1, padding: 2 },
 });

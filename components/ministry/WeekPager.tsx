@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/contexts/app-contexts';
 import { useIsCompact } from '@/hooks/use-is-compact';
@@ -14,6 +14,18 @@ const PAGES_PER_SIDE = 12;
 
 /** Android reports a swipe only once it has settled, so quick swipes run ahead by a few pages. */
 export const NEIGHBOUR_WEEK_COUNT = 3;
+
+function WeekDays({ weekStart, entries }: { weekStart: IsoDate; entries: readonly DayEntry[] }) {
+  const dates = useMemo(() => listWeekDates(weekStart), [weekStart]);
+  return dates.map((date) => (
+    <DayCell
+      key={date}
+      date={date}
+      minutes={entries.find((entry) => entry.date === date)?.minutes}
+      variant="week"
+    />
+  ));
+}
 
 interface WeekPageProps {
   currentWeek: IsoDate;
@@ -36,15 +48,7 @@ const WeekPage = memo(function WeekPage({
       aria-hidden={!isVisible}
       style={[styles.page, isCompact && styles.compactPage]}
     >
-      {entries &&
-        listWeekDates(addWeeks(currentWeek, offset)).map((date) => (
-          <DayCell
-            key={date}
-            date={date}
-            minutes={entries.find((entry) => entry.date === date)?.minutes}
-            variant="week"
-          />
-        ))}
+      {entries && <WeekDays weekStart={addWeeks(currentWeek, offset)} entries={entries} />}
     </View>
   );
 });

@@ -3,6 +3,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { AppText } from '@/components/ui/AppText';
 import { useLocalization } from '@/contexts/app-contexts';
 import { useCurrentMonth } from '@/hooks/ministry/use-summaries';
+import { getMonthOfYear } from '@/lib/dates/calendar';
 import { MINUTES_PER_HOUR } from '@/lib/dates/duration';
 import type { MonthSummary } from '@/lib/ministry/month-summary';
 import { createStylesHook } from '@/theme/theme-context';
@@ -55,7 +56,7 @@ export function YearChart({ months }: { months: readonly MonthSummary[] }) {
   return (
     <View aria-hidden style={styles.chart}>
       {months.map((summary) => (
-        <MonthBar key={summary.month.slice(5)} summary={summary} maxMinutes={maxMinutes} />
+        <MonthBar key={getMonthOfYear(summary.month)} summary={summary} maxMinutes={maxMinutes} />
       ))}
     </View>
   );

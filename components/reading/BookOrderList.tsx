@@ -1,4 +1,4 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import Equal from 'lucide-react-native/icons/equal';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
@@ -55,7 +55,7 @@ function BookOrderRow({ bookCode, index, onPress, onMove }: BookOrderRowProps) {
         <AppText style={layout.shrink}>{name}</AppText>
       </PressableOpacity>
       <Sortable.Handle style={[layout.centered, styles.handle]}>
-        <Icon icon={GripVertical} color="textSecondary" />
+        <Icon icon={Equal} color="textSecondary" />
       </Sortable.Handle>
     </View>
   );

@@ -51,6 +51,11 @@ export function getMonth(date: IsoDate): IsoMonth {
   return date.slice(0, 7);
 }
 
+/** 1 to 12. */
+export function getMonthOfYear(month: IsoMonth): number {
+  return Number(month.slice(5, 7));
+}
+
 export function getDayOfMonth(date: IsoDate): number {
   return Number(date.slice(8));
 }

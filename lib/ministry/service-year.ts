@@ -1,4 +1,4 @@
-import type { IsoMonth } from '@/lib/dates/calendar';
+import { getMonthOfYear, type IsoMonth } from '@/lib/dates/calendar';
 
 /** The calendar year in whose September the service year starts. */
 export type ServiceYear = number;
@@ -7,7 +7,7 @@ const SEPTEMBER = 9;
 
 export function getServiceYear(month: IsoMonth): ServiceYear {
   const year = Number(month.slice(0, 4));
-  return Number(month.slice(5, 7)) >= SEPTEMBER ? year : year - 1;
+  return getMonthOfYear(month) >= SEPTEMBER ? year : year - 1;
 }
 
 export function getFirstMonth(serviceYear: ServiceYear): IsoMonth {
