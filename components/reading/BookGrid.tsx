@@ -80,7 +80,7 @@ export function BookGrid({ reads, suggestedDivision }: BookGridProps) {
         selectedValue={division}
         onSelect={setPickedDivision}
       />
-      <DivisionTiles key={tileDivision} division={tileDivision} reads={reads} />
+      <DivisionTiles division={tileDivision} reads={reads} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useStagedItems } from '@/hooks/use-staged-items';
 import type { ChapterBlock } from '@/lib/reading/chapter-text';
 import { ScriptureBlock } from './ScriptureBlock';
 
-const BLOCK_BATCH_SIZE = 24;
+const BLOCK_BATCH_SIZE = 12;
 
 interface ScriptureSectionProps {
   blocks: readonly ChapterBlock[];
