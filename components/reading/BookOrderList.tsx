@@ -103,6 +103,7 @@ export function BookOrderList({ bookOrder, onChange }: BookOrderListProps) {
         dragActivationDelay={0}
         scrollableRef={scrollableRef}
         onDragStart={() => haptics.playSelection()}
+        // `data` lacks the books that are not staged yet.
         onDragEnd={({ data }) => onChange([...data, ...bookOrder.slice(data.length)])}
         renderItem={({ item, index }) => (
           <BookOrderRow bookCode={item} index={index} onPress={moveSheet.open} onMove={applyMove} />
