@@ -95,6 +95,8 @@ export function BookOrderList({ bookOrder, onChange }: BookOrderListProps) {
       <Sortable.Grid
         customHandle
         data={stagedOrder}
+        // A batch that arrives during a drag would reset it.
+        sortEnabled={stagedOrder.length === bookOrder.length}
         itemEntering={null}
         rowGap={spacing.sm}
         overDrag="vertical"
@@ -103,8 +105,7 @@ export function BookOrderList({ bookOrder, onChange }: BookOrderListProps) {
         dragActivationDelay={0}
         scrollableRef={scrollableRef}
         onDragStart={() => haptics.playSelection()}
-        // `data` lacks the books that are not staged yet.
-        onDragEnd={({ data }) => onChange([...data, ...bookOrder.slice(data.length)])}
+        onDragEnd={({ data }) => onChange(data)}
         renderItem={({ item, index }) => (
           <BookOrderRow bookCode={item} index={index} onPress={moveSheet.open} onMove={applyMove} />
         )}

@@ -46,7 +46,7 @@ export async function openBookOrder(preview: Preview) {
   await tapControl(matchPrefix(t('reading.order.title')));
   await preview
     .getControl(
-      t('reading.order.position', { name: getBookName('GEN', preview.locale), position: 1 })
+      t('reading.order.position', { name: getBookName('REV', preview.locale), position: 66 })
     )
     .waitFor();
 }
